@@ -1,0 +1,10 @@
+package: api
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+  embedded-spec: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
