@@ -1,0 +1,72 @@
+package dataset
+
+import (
+	"context"
+	_ "embed"
+	"errors"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"nearfoot/server/internal/sqlitefile"
+)
+
+const (
+	formatVersion   = 1
+	insertBatchSize = 100
+)
+
+//go:embed schema.sql
+var schemaSQL string
+
+// WriteFile stores data in the new or empty file at path.
+func WriteFile(ctx context.Context, path string, data *Dataset) error {
+	db, pool, err := sqlitefile.Open(path, "_journal_mode=OFF")
+	if err != nil {
+		return err
+	}
+	err = db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return errors.Join(
+			tx.Exec(schemaSQL).Error,
+			tx.Exec(fmt.Sprintf("PRAGMA user_version = %d", formatVersion)).Error,
+			tx.Create(&data.Region).Error,
+			tx.CreateInBatches(data.Places, insertBatchSize).Error,
+			tx.CreateInBatches(data.Features, insertBatchSize).Error,
+			tx.Create(&data.Graph).Error,
+		)
+	})
+	if err := errors.Join(err, pool.Close()); err != nil {
+		return fmt.Errorf("write dataset %q: %w", path, err)
+	}
+	return nil
+}
+
+// ReadFile loads the dataset at path.
+func ReadFile(ctx context.Context, path string) (*Dataset, error) {
+	db, pool, err := sqlitefile.Open(path, "mode=ro&immutable=1")
+	if err != nil {
+		return nil, err
+	}
+	data, err := readTables(db.WithContext(ctx))
+	if err := errors.Join(err, pool.Close()); err != nil {
+		return nil, fmt.Errorf("read dataset %q: %w; build it with `go -C server run ./cmd/import`", path, err)
+	}
+	return data, nil
+}
+
+func readTables(db *gorm.DB) (*Dataset, error) {
+	var version int
+	if err := db.Raw("PRAGMA user_version").Scan(&version).Error; err != nil {
+		return nil, err
+	}
+	if version != formatVersion {
+		return nil, fmt.Errorf("format version is %d, expected %d", version, formatVersion)
+	}
+	data := &Dataset{}
+	return data, errors.Join(
+		db.Take(&data.Region).Error,
+		db.Find(&data.Places).Error,
+		db.Find(&data.Features).Error,
+		db.Take(&data.Graph).Error,
+	)
+}
