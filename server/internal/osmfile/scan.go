@@ -1,0 +1,159 @@
+// Package osmfile reads the elements of an OpenStreetMap PBF extract with their geometry.
+package osmfile
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"runtime"
+
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geo"
+	"github.com/paulmach/osm"
+	"github.com/paulmach/osm/osmpbf"
+
+	"nearfoot/server/internal/spatial"
+)
+
+// PassCount is the number of times that ScanElements reads its file.
+const PassCount = 3
+
+// boundsMarginM keeps the ways that leave Options.Bounds and come back.
+const boundsMarginM = 500
+
+// Options select the elements of a scan.
+type Options struct {
+	// Bounds, if set, drops the nodes beyond a margin around it, so that memory depends on the area.
+	Bounds *orb.Bound
+	// IsSelected runs on several goroutines.
+	IsSelected func(Tags) bool
+	// VisitElement receives the selected nodes, then ways, then relations, on one goroutine.
+	VisitElement func(Element)
+}
+
+type scan struct {
+	Options
+	nodes         nodeTable
+	multipolygons []*osm.Relation
+	isMemberWay   map[osm.WayID]bool
+	memberLines   map[osm.WayID]orb.MultiLineString
+}
+
+// ScanElements visits the selected elements of file. It returns the header's bounding box, or nil.
+func ScanElements(ctx context.Context, file io.ReadSeeker, options Options) (*orb.Bound, error) {
+	if options.Bounds != nil {
+		options.Bounds = new(geo.BoundPad(*options.Bounds, boundsMarginM))
+	}
+	s := &scan{Options: options, isMemberWay: map[osm.WayID]bool{}, memberLines: map[osm.WayID]orb.MultiLineString{}}
+
+	var header *osmpbf.Header
+	for _, elementType := range [PassCount]osm.Type{osm.TypeRelation, osm.TypeNode, osm.TypeWay} {
+		var err error
+		if header, err = s.runPass(ctx, file, elementType); err != nil {
+			return nil, err
+		}
+		if elementType == osm.TypeNode {
+			s.nodes.sortByID()
+		}
+	}
+	for _, relation := range s.multipolygons {
+		s.visitMultipolygon(relation)
+	}
+
+	if header == nil || header.Bounds == nil {
+		return nil, nil
+	}
+	box := header.Bounds
+	return &orb.Bound{Min: orb.Point{box.MinLon, box.MinLat}, Max: orb.Point{box.MaxLon, box.MaxLat}}, nil
+}
+
+func (s *scan) runPass(ctx context.Context, file io.ReadSeeker, elementType osm.Type) (*osmpbf.Header, error) {
+	if _, err := file.Seek(0, io.SeekStart); err != nil {
+		return nil, fmt.Errorf("rewind extract: %w", err)
+	}
+	scanner := osmpbf.New(ctx, file, runtime.GOMAXPROCS(0))
+	defer scanner.Close() //nolint:errcheck // Close only stops the decoder's goroutines.
+	scanner.SkipNodes = elementType != osm.TypeNode
+	scanner.SkipWays = elementType != osm.TypeWay
+	scanner.SkipRelations = elementType != osm.TypeRelation
+	scanner.FilterWay = func(way *osm.Way) bool { return s.isMemberWay[way.ID] || s.IsSelected(Tags(way.Tags)) }
+
+	header, err := scanner.Header()
+	if err != nil {
+		return nil, fmt.Errorf("not an OpenStreetMap PBF file: %w", err)
+	}
+	for scanner.Scan() {
+		switch object := scanner.Object().(type) {
+		case *osm.Relation:
+			s.readRelation(object)
+		case *osm.Node:
+			s.readNode(object)
+		case *osm.Way:
+			s.readWay(object)
+		}
+	}
+	if err := scanner.Err(); err != nil && !errors.Is(err, ctx.Err()) {
+		return nil, fmt.Errorf("PBF file is truncated or corrupt: %w", err)
+	}
+	return header, ctx.Err()
+}
+
+func (s *scan) readRelation(relation *osm.Relation) {
+	if tags := Tags(relation.Tags); !tags.HasValue("type", "multipolygon") || !s.IsSelected(tags) {
+		return
+	}
+	s.multipolygons = append(s.multipolygons, relation)
+	for _, wayID := range listMemberWays(relation) {
+		s.isMemberWay[wayID] = true
+	}
+}
+
+func (s *scan) readNode(node *osm.Node) {
+	if s.Bounds != nil && !s.Bounds.Contains(node.Point()) {
+		return
+	}
+	location := newNodeLocation(node)
+	s.nodes = append(s.nodes, location)
+	if tags := Tags(node.Tags); len(tags) > 0 && s.IsSelected(tags) {
+		lines := orb.MultiLineString{{location.getPoint()}}
+		s.VisitElement(Element{Type: osm.TypeNode, Ref: int64(node.ID), Tags: tags, Lines: lines})
+	}
+}
+
+func (s *scan) readWay(way *osm.Way) {
+	element := s.nodes.resolveWay(way)
+	if s.isMemberWay[way.ID] {
+		s.memberLines[way.ID] = element.Lines
+	}
+	if len(element.Lines) > 0 && (!s.isMemberWay[way.ID] || s.IsSelected(element.Tags)) {
+		s.VisitElement(element)
+	}
+}
+
+func (s *scan) visitMultipolygon(relation *osm.Relation) {
+	var lines orb.MultiLineString
+	for _, wayID := range listMemberWays(relation) {
+		lines = append(lines, s.memberLines[wayID]...)
+	}
+	if len(lines) == 0 {
+		return
+	}
+	s.VisitElement(Element{
+		Type:     osm.TypeRelation,
+		Ref:      int64(relation.ID),
+		Tags:     Tags(relation.Tags),
+		Lines:    spatial.JoinLines(lines),
+		IsClosed: true,
+	})
+}
+
+func listMemberWays(relation *osm.Relation) []osm.WayID {
+	var wayIDs []osm.WayID
+	for _, member := range relation.Members {
+		if member.Type == osm.TypeWay {
+			wayIDs = append(wayIDs, osm.WayID(member.Ref))
+		}
+	}
+	return wayIDs
+}

@@ -1,0 +1,72 @@
+// Package osmimport builds a dataset from an OpenStreetMap extract.
+package osmimport
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"io"
+	"slices"
+
+	"github.com/paulmach/orb"
+
+	"nearfoot/server/internal/dataset"
+	"nearfoot/server/internal/osmfile"
+	"nearfoot/server/internal/ratings"
+)
+
+var errNoPlaces = errors.New("extract has no place inside the bounds; the order of --bbox is west,south,east,north")
+
+// Options describe the region of an extract.
+type Options struct {
+	RegionName  string
+	TimeZone    string
+	CountryCode string
+	// Bounds defaults to the header's bounding box, then to the extent of the places.
+	Bounds *orb.Bound
+	// Ratings maps place IDs to ratings. It can be nil.
+	Ratings map[string]ratings.Rating
+}
+
+// BuildDataset reads the places, the gazetteer and the walking graph from a PBF file.
+func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*dataset.Dataset, error) {
+	graph, placeFinder, gazetteer := newGraphBuilder(), newDuplicateFinder(), newGazetteerBuilder(options.CountryCode)
+	headerBounds, err := osmfile.ScanElements(ctx, file, osmfile.Options{
+		Bounds:     options.Bounds,
+		IsSelected: isRelevant,
+		VisitElement: func(element osmfile.Element) {
+			graph.addElement(element)
+			addPlaceElement(placeFinder, element)
+			gazetteer.addElement(element)
+		},
+	})
+	if err != nil {
+		return nil, err
+	}
+
+	var places []dataset.Place
+	var placePoints orb.MultiPoint
+	for _, group := range placeFinder.listGroups() {
+		place := createPlace(group, options.CountryCode, options.Ratings)
+		places, placePoints = append(places, place), append(placePoints, place.Point())
+	}
+	bounds := *cmp.Or(options.Bounds, headerBounds, new(placePoints.Bound()))
+	places = slices.DeleteFunc(places, func(place dataset.Place) bool { return !bounds.Contains(place.Point()) })
+	if len(places) == 0 {
+		return nil, errNoPlaces
+	}
+
+	return &dataset.Dataset{
+		Region: dataset.Region{
+			Name: options.RegionName, Bounds: bounds, TimeZone: options.TimeZone, CountryCode: options.CountryCode,
+		},
+		Places:   places,
+		Graph:    graph.graph,
+		Features: gazetteer.buildFeatures(bounds),
+	}, nil
+}
+
+func isRelevant(tags osmfile.Tags) bool {
+	category, _ := classifyPlace(tags)
+	return category != "" || isWalkable(tags) || isBarrier(tags) || hasAddress(tags) || getLocalName(tags) != ""
+}

@@ -1,0 +1,58 @@
+package osmimport
+
+import (
+	"cmp"
+	"strings"
+
+	"github.com/paulmach/orb/geo"
+	"github.com/paulmach/osm"
+
+	"nearfoot/server/internal/dataset"
+	"nearfoot/server/internal/osmfile"
+	"nearfoot/server/internal/ratings"
+)
+
+// Two elements of one category and name are one place when their bounds, padded by these, intersect.
+const (
+	nodePaddingM = 3
+	areaPaddingM = 15
+)
+
+func addPlaceElement(finder *duplicateFinder, element osmfile.Element) {
+	category, subcategory := classifyPlace(element.Tags)
+	if category == "" {
+		return
+	}
+	paddingM := float64(areaPaddingM)
+	if element.Type == osm.TypeNode {
+		paddingM = nodePaddingM
+	}
+	key := string(category) + "/" + strings.ToLower(cmp.Or(getPlaceName(element.Tags), subcategory))
+	finder.addElement(element, geo.BoundPad(element.Lines.Bound(), paddingM), key)
+}
+
+func getPlaceName(tags osmfile.Tags) string {
+	return cmp.Or(tags.Get("name"), tags.Get("brand"), tags.Get("operator"))
+}
+
+// createPlace takes its ID and position from the first element, which is the node if there is one.
+func createPlace(group elementGroup, countryCode string, ratingsByID map[string]ratings.Rating) dataset.Place {
+	primary, tags := group[0], group.mergeTags()
+	category, subcategory := classifyPlace(primary.Tags)
+	place := dataset.Place{
+		Position:     dataset.NewPosition(findCenter(primary.Lines, primary.IsClosed)),
+		ID:           primary.FormatID(),
+		Name:         cmp.Or(getPlaceName(tags), formatLabel(string(category))),
+		Category:     category,
+		Subcategory:  subcategory,
+		Address:      formatAddress(tags, countryCode),
+		OpeningHours: tags.Get("opening_hours"),
+	}
+	for _, element := range group {
+		if rating, isRated := ratingsByID[element.FormatID()]; isRated {
+			place.Rating, place.RatingCount = &rating.Value, rating.Count
+			break
+		}
+	}
+	return place
+}
