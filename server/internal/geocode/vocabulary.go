@@ -1,0 +1,103 @@
+package geocode
+
+import (
+	"maps"
+	"slices"
+	"strings"
+)
+
+// The quality of a match between a typed word and an indexed word.
+const (
+	qualityExact      = 1.0
+	qualityPrefix     = 0.8
+	qualityTypo       = 0.6
+	qualityTypoPrefix = 0.45
+)
+
+// minTypoPrefixLength stops a short word with a typo from matching most of the vocabulary.
+const minTypoPrefixLength = 4
+
+type wordID int32
+
+// vocabulary numbers the distinct words of the gazetteer.
+type vocabulary struct {
+	ids   map[string]wordID
+	runes [][]rune
+	// sortedWords is set by sortWords, after the last addText.
+	sortedWords []string
+}
+
+func (v *vocabulary) addText(text string) []wordID {
+	words := splitWords(text)
+	ids := make([]wordID, len(words))
+	for index, word := range words {
+		id, exists := v.ids[word]
+		if !exists {
+			id = wordID(len(v.runes))
+			v.ids[word], v.runes = id, append(v.runes, []rune(word))
+		}
+		ids[index] = id
+	}
+	return ids
+}
+
+func (v *vocabulary) sortWords() {
+	v.sortedWords = slices.Sorted(maps.Keys(v.ids))
+}
+
+func (v *vocabulary) findByPrefix(prefix string) []string {
+	start, _ := slices.BinarySearch(v.sortedWords, prefix)
+	end := start
+	for end < len(v.sortedWords) && strings.HasPrefix(v.sortedWords[end], prefix) {
+		end++
+	}
+	return v.sortedWords[start:end]
+}
+
+// matchWord returns the quality of each indexed word that the typed word can mean.
+func (v *vocabulary) matchWord(typed string, allowsTypo bool) map[wordID]float64 {
+	qualities := map[wordID]float64{}
+	if typedRunes := []rune(typed); allowsTypo && !isNumber(typed) {
+		for id, indexedRunes := range v.runes {
+			if quality := matchTypo(typedRunes, indexedRunes); quality > 0 {
+				qualities[wordID(id)] = quality
+			}
+		}
+	}
+	for _, word := range v.findByPrefix(typed) {
+		qualities[v.ids[word]] = qualityPrefix
+	}
+	if id, exists := v.ids[typed]; exists {
+		qualities[id] = qualityExact
+	}
+	return qualities
+}
+
+// matchTypo returns the quality with which typed matches indexed, or its start, after one edit, or 0.
+func matchTypo(typed, indexed []rune) float64 {
+	allowsPrefix := len(typed) >= minTypoPrefixLength
+	for len(typed) > 0 && len(indexed) > 0 && typed[0] == indexed[0] {
+		typed, indexed = typed[1:], indexed[1:]
+	}
+	matchRest := func(typedOffset, indexedOffset int) float64 {
+		end := indexedOffset + len(typed) - typedOffset
+		switch {
+		case typedOffset > len(typed) || end > len(indexed) || !slices.Equal(typed[typedOffset:], indexed[indexedOffset:end]):
+			return 0
+		case end == len(indexed):
+			return qualityTypo
+		case allowsPrefix:
+			return qualityTypoPrefix
+		}
+		return 0
+	}
+	substitution, insertion, omission := matchRest(1, 1), matchRest(1, 0), matchRest(0, 1)
+	if startsTransposed(typed, indexed) {
+		return max(insertion, omission, matchRest(2, 2))
+	}
+	return max(substitution, insertion, omission)
+}
+
+func startsTransposed(left, right []rune) bool {
+	return len(left) > 1 && len(right) > 1 && left[0] == right[1] && left[1] == right[0]
+}
