@@ -1,0 +1,76 @@
+package quota
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// purchase records that a store transaction was credited, and to which install it belongs now.
+type purchase struct {
+	ID                 string
+	InstallID          string
+	Kind               Kind
+	StoreTransactionID string
+	CreditedAt         time.Time
+}
+
+// CreditPurchase credits a store transaction once. If another install owns the transaction, all of
+// that install's purchases and paid searches move to installID.
+func (s *Service) CreditPurchase(
+	ctx context.Context, installID string, kind Kind, storeTransactionID string,
+) (Quota, error) {
+	verification, err := s.verifyPurchase(ctx, storeTransactionID)
+	if err != nil {
+		return Quota{}, err
+	}
+	if verification.Kind != kind {
+		return Quota{}, ErrPurchaseRejected
+	}
+	return s.runTransaction(ctx, installID, func(tx *transaction, quota *Quota) error {
+		if err := tx.claimPurchase(quota, kind, storeTransactionID); err != nil {
+			return err
+		}
+		if kind == KindSubscription && verification.IsActive && !quota.SubActive {
+			quota.startPeriod(tx.now, tx.now)
+		}
+		return tx.saveQuota(quota)
+	})
+}
+
+// claimPurchase makes the install of quota the owner of a transaction.
+func (tx *transaction) claimPurchase(quota *Quota, kind Kind, storeTransactionID string) error {
+	var existing purchase
+	if err := tx.db.Find(&existing, "store_transaction_id = ?", storeTransactionID).Error; err != nil {
+		return fmt.Errorf("load purchase: %w", err)
+	}
+	if existing.InstallID == quota.InstallID {
+		return nil
+	}
+	if existing.InstallID != "" {
+		return tx.movePurchases(existing.InstallID, quota)
+	}
+
+	if err := tx.db.Create(&purchase{uuid.NewString(), quota.InstallID, kind, storeTransactionID, tx.now}).Error; err != nil {
+		return fmt.Errorf("insert purchase: %w", err)
+	}
+	if kind == KindPack {
+		quota.PackLeft += packSearchCount
+	}
+	return nil
+}
+
+func (tx *transaction) movePurchases(ownerID string, recipient *Quota) error {
+	owner, err := tx.loadQuota(ownerID)
+	if err != nil {
+		return err
+	}
+	err = tx.db.Model(&purchase{}).Where("install_id = ?", ownerID).Update("install_id", recipient.InstallID).Error
+	if err != nil {
+		return fmt.Errorf("move purchases: %w", err)
+	}
+	recipient.takePaidSearches(&owner)
+	return tx.saveQuota(&owner)
+}
