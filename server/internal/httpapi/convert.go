@@ -1,0 +1,140 @@
+package httpapi
+
+import (
+	"github.com/google/uuid"
+	"github.com/paulmach/orb"
+	"github.com/twpayne/go-polyline"
+
+	"nearfoot/server/api"
+	"nearfoot/server/internal/dataset"
+	"nearfoot/server/internal/geocode"
+	"nearfoot/server/internal/quota"
+	"nearfoot/server/internal/search"
+)
+
+func convertSearchRequest(request *api.SearchRequest) search.Query {
+	return search.Query{
+		Start:      orb.Point{request.StartLon, request.StartLat},
+		Category:   dataset.Category(request.PlaceType),
+		MaxWalkMin: request.MaxWalkMin,
+		Filters:    search.Filters{OpenNow: request.OpenNow, MinOpenMin: request.MinOpenMin, MinRating: request.MinRating},
+	}
+}
+
+func convertResults(results []search.Result) []api.PlaceResult {
+	converted := make([]api.PlaceResult, len(results))
+	for index, result := range results {
+		converted[index] = convertResult(result)
+	}
+	return converted
+}
+
+func convertResult(result search.Result) api.PlaceResult {
+	place := api.PlaceResult{
+		PlaceID:     result.ID,
+		Name:        result.Name,
+		Category:    api.Category(result.Category),
+		Subcategory: result.Subcategory,
+		Lat:         result.Lat,
+		Lon:         result.Lon,
+		Address:     convertZeroToNil(result.Address),
+		Rating:      result.Rating,
+		RatingCount: result.RatingCount,
+		DistanceM:   result.DistanceM,
+		WalkMin:     result.WalkMin,
+		WalkSource:  api.PlaceResultWalkSourceEstimate,
+	}
+	if result.Route != nil {
+		place.WalkSource, place.RoutePolyline = api.PlaceResultWalkSourceRoute, new(encodeRoute(result.Route))
+	}
+	if status := result.Status; status != nil {
+		place.IsOpenNow, place.IsOpenOnArrival = &status.IsOpenNow, &status.IsOpenOnArrival
+		place.IsAlwaysOpen = status.IsAlwaysOpen
+		place.ClosesAt, place.OpensAt = convertZeroToNil(status.ClosesAt), convertZeroToNil(status.OpensAt)
+		intervals := make([]api.OpeningInterval, len(result.Intervals))
+		for index, interval := range result.Intervals {
+			intervals[index] = api.OpeningInterval{Day: int(interval.Weekday), Open: interval.Open, Close: interval.Close}
+		}
+		place.WeeklyHours = &intervals
+	}
+	return place
+}
+
+func convertZeroToNil[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}
+
+func encodeRoute(route orb.LineString) string {
+	coordinates := make([][]float64, len(route))
+	for index, point := range route {
+		coordinates[index] = []float64{point.Lat(), point.Lon()}
+	}
+	return string(polyline.EncodeCoords(coordinates))
+}
+
+func convertExcludedCounts(counts map[search.Exclusion]int) *api.ExcludedCounts {
+	if counts == nil {
+		return nil
+	}
+	return &api.ExcludedCounts{
+		Closed:         counts[search.ExcludedClosed],
+		BelowMinOpen:   counts[search.ExcludedBelowMinOpen],
+		HoursUnknown:   counts[search.ExcludedHoursUnknown],
+		BelowMinRating: counts[search.ExcludedBelowMinRating],
+		Unrated:        counts[search.ExcludedUnrated],
+	}
+}
+
+func convertQuota(balance quota.Quota) api.Quota {
+	return api.Quota{
+		InstallID:   uuid.MustParse(balance.InstallID),
+		FreeLeft:    balance.FreeLeft,
+		SubActive:   balance.SubActive,
+		PeriodStart: balance.PeriodStart,
+		PeriodEnd:   balance.PeriodEnd,
+		MonthlyLeft: balance.MonthlyLeft,
+		PackLeft:    balance.PackLeft,
+		UpdatedAt:   balance.UpdatedAt,
+	}
+}
+
+func createQuotaResponse(balance quota.Quota) api.CurrentQuotaJSONResponse {
+	return api.CurrentQuotaJSONResponse(convertQuota(balance))
+}
+
+func convertSuggestions(suggestions []geocode.Suggestion) []api.Suggestion {
+	converted := make([]api.Suggestion, len(suggestions))
+	for index, suggestion := range suggestions {
+		converted[index] = api.Suggestion{
+			Label:          suggestion.Label,
+			SecondaryLabel: suggestion.SecondaryLabel,
+			FeatureType:    api.SuggestionFeatureType(suggestion.Type),
+			Lat:            suggestion.Point.Lat(),
+			Lon:            suggestion.Point.Lon(),
+		}
+	}
+	return converted
+}
+
+func convertRegion(region dataset.Region, catalog search.Catalog) api.Region {
+	bounds := region.Bounds
+	converted := api.Region{
+		Name:     region.Name,
+		TimeZone: region.TimeZone,
+		Bounds:   api.Bounds{West: bounds.Left(), South: bounds.Bottom(), East: bounds.Right(), North: bounds.Top()},
+	}
+	for _, category := range dataset.Categories {
+		coverage := catalog.GetCoverage(category)
+		converted.Categories = append(converted.Categories, api.CategoryCoverage{
+			ID:              api.Category(category),
+			PlaceCount:      coverage.PlaceCount,
+			WithHoursCount:  coverage.WithHoursCount,
+			WithRatingCount: coverage.WithRatingCount,
+		})
+	}
+	return converted
+}
