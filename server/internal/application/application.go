@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -62,14 +63,19 @@ func New(ctx context.Context, options Options) (*Application, error) {
 	}
 
 	catalog := search.NewCatalog(data.Places, calendar)
-	var provider search.Provider = search.NewRouteProvider(catalog, data.Graph)
+	var provider search.Provider
+	var geocoder *geocode.Index
+	var tasks sync.WaitGroup
+	tasks.Go(func() { provider = search.NewRouteProvider(catalog, data.Graph) })
+	tasks.Go(func() { geocoder = geocode.NewIndex(data.Features) })
+	tasks.Wait()
 	if options.WrapProvider != nil {
 		provider = options.WrapProvider(provider, calendar)
 	}
 	router, err := httpapi.NewRouter(httpapi.Services{
 		Search:   &search.Service{Bounds: data.Region.Bounds, Calendar: calendar, Provider: provider, Now: options.Now},
 		Quotas:   quotas,
-		Geocoder: geocode.NewIndex(data.Features),
+		Geocoder: geocoder,
 		Region:   data.Region,
 		Catalog:  catalog,
 	}, options.Options)

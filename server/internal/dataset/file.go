@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"nearfoot/server/internal/sqlitefile"
@@ -47,6 +48,7 @@ func ReadFile(ctx context.Context, path string) (*Dataset, error) {
 	if err != nil {
 		return nil, err
 	}
+	pool.SetMaxOpenConns(0) // The tables are read in parallel.
 	data, err := readTables(db.WithContext(ctx))
 	if err := errors.Join(err, pool.Close()); err != nil {
 		return nil, fmt.Errorf("read dataset %q: %w; build it with `go -C server run ./cmd/import`", path, err)
@@ -63,10 +65,10 @@ func readTables(db *gorm.DB) (*Dataset, error) {
 		return nil, fmt.Errorf("format version is %d, expected %d", version, formatVersion)
 	}
 	data := &Dataset{}
-	return data, errors.Join(
-		db.Take(&data.Region).Error,
-		db.Find(&data.Places).Error,
-		db.Find(&data.Features).Error,
-		db.Take(&data.Graph).Error,
-	)
+	var reads errgroup.Group
+	reads.Go(func() error { return db.Take(&data.Region).Error })
+	reads.Go(func() error { return db.Find(&data.Places).Error })
+	reads.Go(func() error { return db.Find(&data.Features).Error })
+	reads.Go(func() error { return db.Take(&data.Graph).Error })
+	return data, reads.Wait()
 }

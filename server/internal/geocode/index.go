@@ -2,8 +2,6 @@
 package geocode
 
 import (
-	"slices"
-
 	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/spatial"
 )
@@ -14,12 +12,12 @@ type Index struct {
 	// documents parallels features.
 	documents  []document
 	vocabulary vocabulary
-	// Addresses outnumber everything else, so they are listed only under their numbers.
-	namePostings, addressPostings postings
-	grid                          *spatial.Grid
+	// Context words and addresses have the longest lists, and most queries need neither.
+	namePostings, contextPostings, addressPostings postings
+	grid                                           *spatial.Grid
 }
 
-// postings maps a word to the indexes of the features that have it in a name or in their type.
+// postings maps a word to the indexes of the features that have it.
 type postings map[wordID][]int32
 
 // document holds the searchable words of one feature.
@@ -35,41 +33,48 @@ type document struct {
 func NewIndex(features []dataset.Feature) *Index {
 	index := &Index{
 		features:        features,
-		documents:       make([]document, len(features)),
 		vocabulary:      vocabulary{ids: map[string]wordID{}},
 		namePostings:    postings{},
+		contextPostings: postings{},
 		addressPostings: postings{},
 		grid:            buildReverseGrid(features),
 	}
-	for featureIndex, feature := range features {
-		doc := index.createDocument(feature)
-		index.documents[featureIndex] = doc
-		if feature.Type == dataset.FeatureAddress {
-			index.addressPostings.addFeature(featureIndex, slices.DeleteFunc(slices.Clone(doc.names[0]), index.isAlphabetic))
-		} else {
-			index.namePostings.addFeature(featureIndex, append(slices.Concat(doc.names...), doc.typeWords...))
-		}
-	}
+	index.documents = index.vocabulary.createDocuments(features)
 	index.vocabulary.sortWords()
+	for featureIndex, doc := range index.documents {
+		namePostings, contextPostings := index.namePostings, index.contextPostings
+		if features[featureIndex].Type == dataset.FeatureAddress {
+			namePostings, contextPostings = index.addressPostings, index.addressPostings
+		}
+		for _, name := range doc.names {
+			namePostings.addFeature(featureIndex, name)
+		}
+		namePostings.addFeature(featureIndex, doc.typeWords)
+		contextPostings.addFeature(featureIndex, doc.contextWords)
+	}
 	return index
 }
 
-func (i *Index) createDocument(feature dataset.Feature) document {
-	doc := document{
-		names:        [][]wordID{i.vocabulary.addText(feature.Label)},
-		contextWords: i.vocabulary.addText(feature.Address + " " + feature.District + " " + feature.Keywords),
+func (v *vocabulary) createDocuments(features []dataset.Feature) []document {
+	wordsByText := map[string][]wordID{}
+	addSharedText := func(text string) []wordID {
+		if wordsByText[text] == nil {
+			wordsByText[text] = v.addText(text)
+		}
+		return wordsByText[text]
 	}
-	if feature.Type != dataset.FeatureAddress {
-		doc.typeWords = i.vocabulary.addText(feature.TypeLabel)
-	}
-	for _, name := range feature.OtherNames {
-		doc.names = append(doc.names, i.vocabulary.addText(name))
-	}
-	return doc
-}
 
-func (i *Index) isAlphabetic(word wordID) bool {
-	return classifyRune(i.vocabulary.runes[word][0]) != classDigit
+	documents := make([]document, len(features))
+	for index, feature := range features {
+		doc := &documents[index]
+		doc.names = [][]wordID{v.addText(feature.Label)}
+		for _, name := range feature.OtherNames {
+			doc.names = append(doc.names, v.addText(name))
+		}
+		doc.typeWords = addSharedText(feature.TypeLabel)
+		doc.contextWords = addSharedText(feature.Address + " " + feature.District + " " + feature.Keywords)
+	}
+	return documents
 }
 
 func (p postings) addFeature(featureIndex int, words []wordID) {

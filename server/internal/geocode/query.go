@@ -17,12 +17,21 @@ const (
 
 // term is a typed word with the indexed words that it can mean.
 type term struct {
-	word      string
-	qualities map[wordID]float64
+	word         string
+	matchedWords []wordID
+	// qualities is indexed by wordID.
+	qualities []float32
+}
+
+func (t *term) setQuality(word wordID, quality float32) {
+	if t.qualities[word] == 0 {
+		t.matchedWords = append(t.matchedWords, word)
+	}
+	t.qualities[word] = quality
 }
 
 // parseQuery returns the terms of text as typed, then those of each other spacing of it.
-func (v *vocabulary) parseQuery(text string) [][]term {
+func (v *vocabulary) parseQuery(text string) [][]*term {
 	words := splitWords(text)
 	if len(words) == 0 {
 		return nil
@@ -30,18 +39,18 @@ func (v *vocabulary) parseQuery(text string) [][]term {
 	words = words[:min(len(words), maxWordCount)]
 	allowsTypo := utf8.RuneCountInString(strings.Join(words, "")) >= minTypoQueryLength
 
-	var readings [][]term
-	qualitiesByWord := map[string]map[wordID]float64{}
+	var readings [][]*term
+	termsByWord := map[string]*term{}
 	for _, spacing := range v.listSpacings(words) {
-		terms := make([]term, len(spacing))
+		terms := make([]*term, len(spacing))
 		for index, word := range spacing {
-			if qualitiesByWord[word] == nil {
-				qualitiesByWord[word] = v.matchWord(word, allowsTypo && slices.Contains(words, word))
+			if termsByWord[word] == nil {
+				termsByWord[word] = v.createTerm(word, allowsTypo && slices.Contains(words, word))
 			}
-			terms[index] = term{word, qualitiesByWord[word]}
+			terms[index] = termsByWord[word]
 		}
 		// A short term must not take the word that a longer term needs.
-		slices.SortStableFunc(terms, func(left, right term) int { return cmp.Compare(len(right.word), len(left.word)) })
+		slices.SortStableFunc(terms, func(left, right *term) int { return cmp.Compare(len(right.word), len(left.word)) })
 		readings = append(readings, terms)
 	}
 	return readings

@@ -13,6 +13,8 @@ import (
 
 const (
 	maxReverseDistanceM = 200
+	// typicalReverseCostM is the radius that is tried first, because it reads far fewer features.
+	typicalReverseCostM = 50
 	reverseCellDegrees  = 0.002
 	// areaWidthPenalty makes the smaller of two nested areas win.
 	areaWidthPenalty = 0.001
@@ -42,19 +44,27 @@ func buildReverseGrid(features []dataset.Feature) *spatial.Grid {
 
 // FindLabel names point. It returns false when no feature is within 200 m.
 func (i *Index) FindLabel(point orb.Point) (string, bool) {
-	label, bestCostM := "", math.Inf(1)
-	for _, featureIndex := range slices.Compact(slices.Sorted(i.grid.FindNear(point, maxReverseDistanceM))) {
+	label, costM := i.findCheapestLabel(point, typicalReverseCostM)
+	if costM > typicalReverseCostM {
+		label, _ = i.findCheapestLabel(point, maxReverseDistanceM)
+	}
+	return label, label != ""
+}
+
+func (i *Index) findCheapestLabel(point orb.Point, radiusM float64) (label string, bestCostM float64) {
+	bestCostM = math.Inf(1)
+	for _, featureIndex := range slices.Compact(slices.Sorted(i.grid.FindNear(point, radiusM))) {
 		feature := &i.features[featureIndex]
 		distanceM := measureDistance(feature, point)
 		costM := distanceM + reversePenaltiesM[feature.Type]
 		if feature.IsArea {
 			costM += areaWidthPenalty * geo.BoundWidth(feature.Lines.Bound())
 		}
-		if distanceM <= maxReverseDistanceM && costM < bestCostM {
+		if distanceM <= radiusM && costM < bestCostM {
 			label, bestCostM = feature.Label, costM
 		}
 	}
-	return label, label != ""
+	return label, bestCostM
 }
 
 func measureDistance(feature *dataset.Feature, point orb.Point) float64 {

@@ -23,7 +23,7 @@ const (
 	otherSpacingPenalty   = 0.1
 )
 
-var importanceBonuses = map[dataset.FeatureType]float64{
+var importanceBonuses = map[dataset.FeatureType]float32{
 	dataset.FeatureStation: 0.26, dataset.FeatureMetro: 0.2, dataset.FeatureDistrict: 0.2, dataset.FeatureSquare: 0.16,
 	dataset.FeatureStreet: 0.15, dataset.FeatureLandmark: 0.13, dataset.FeaturePark: 0.13, dataset.FeatureAddress: 0.06,
 	dataset.FeatureStop: 0.04, dataset.FeaturePlace: 0.03,
@@ -36,7 +36,7 @@ type wordSet struct {
 }
 
 // findBestWord returns the quality and the mask bit of the unused word that matches t best.
-func (s wordSet) findBestWord(t term) (quality float64, wordBit uint64) {
+func (s wordSet) findBestWord(t *term) (quality float32, wordBit uint64) {
 	for index, word := range s.words {
 		if candidate := t.qualities[word]; candidate > quality && s.usedMask&(1<<index) == 0 {
 			quality, wordBit = candidate, 1<<index
@@ -46,7 +46,7 @@ func (s wordSet) findBestWord(t term) (quality float64, wordBit uint64) {
 }
 
 // scoreText returns the score of the name that matches terms best, or 0 when none matches.
-func (d document) scoreText(terms []term) (score float64, nameIndex int) {
+func (d document) scoreText(terms []*term) (score float32, nameIndex int) {
 	for index, name := range d.names {
 		candidate := d.scoreName(name, terms)
 		if candidate > 0 && index == 0 {
@@ -59,10 +59,10 @@ func (d document) scoreText(terms []term) (score float64, nameIndex int) {
 	return score, nameIndex
 }
 
-// scoreName returns 0 unless every term matches, with at most one typo in total.
-func (d document) scoreName(name []wordID, terms []term) float64 {
+// scoreName returns 0 unless every term matches, with at most one typo, and not only in the context.
+func (d document) scoreName(name []wordID, terms []*term) float32 {
 	nameWords, typeWords, contextWords := wordSet{words: name}, wordSet{words: d.typeWords}, wordSet{words: d.contextWords}
-	qualitySum, typoCount := 0.0, 0
+	qualitySum, typoCount := float32(0), 0
 	for _, t := range terms {
 		nameQuality, nameBit := nameWords.findBestWord(t)
 		typeQuality, typeBit := typeWords.findBestWord(t)
@@ -83,21 +83,21 @@ func (d document) scoreName(name []wordID, terms []term) float64 {
 		}
 		qualitySum += quality
 	}
-	if typoCount > 1 {
+	if typoCount > 1 || nameWords.usedMask|typeWords.usedMask == 0 {
 		return 0
 	}
-	coverage := float64(bits.OnesCount64(nameWords.usedMask)) / float64(max(1, len(name)))
-	return qualitySum/float64(len(terms)) + coverageBonus*coverage
+	coverage := float32(bits.OnesCount64(nameWords.usedMask)) / float32(max(1, len(name)))
+	return qualitySum/float32(len(terms)) + coverageBonus*coverage
 }
 
 // scoreFeature returns the part of a score that does not depend on the text. near can be nil.
-func scoreFeature(feature *dataset.Feature, near *orb.Point) float64 {
+func scoreFeature(feature *dataset.Feature, near *orb.Point) float32 {
 	score := importanceBonuses[feature.Type]
 	if feature.IsNotable {
 		score += notableBonus
 	}
 	if near != nil {
-		score += nearnessBonus / (1 + geo.Distance(*near, feature.Point())/nearnessHalfDistanceM)
+		score += nearnessBonus / float32(1+geo.Distance(*near, feature.Point())/nearnessHalfDistanceM)
 	}
 	return score
 }

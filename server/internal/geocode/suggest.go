@@ -5,12 +5,17 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb"
 
 	"nearfoot/server/internal/dataset"
 )
 
-const maxSuggestionCount = 8
+const (
+	maxSuggestionCount = 8
+	// maxMatchCount leaves room for matches that would show as the same suggestion.
+	maxMatchCount = 4 * maxSuggestionCount
+)
 
 // Suggestion is a start point that typed text can mean.
 type Suggestion struct {
@@ -21,9 +26,9 @@ type Suggestion struct {
 }
 
 type match struct {
-	featureIndex int32
+	featureIndex uint
 	nameIndex    int
-	score        float64
+	score        float32
 }
 
 // SuggestLocations returns up to 8 suggestions for text, best first. near can be nil.
@@ -64,10 +69,11 @@ func getHouseNumberPart(text string) string {
 	return ""
 }
 
+// findMatches returns the best maxMatchCount matches in order.
 func (i *Index) findMatches(text string, near *orb.Point) []match {
 	var matches []match
 	for readingIndex, terms := range i.vocabulary.parseQuery(text) {
-		for _, featureIndex := range i.listCandidates(terms) {
+		for featureIndex := range i.findCandidates(terms).EachSet() {
 			score, nameIndex := i.documents[featureIndex].scoreText(terms)
 			if score == 0 {
 				continue
@@ -75,28 +81,43 @@ func (i *Index) findMatches(text string, near *orb.Point) []match {
 			if readingIndex > 0 {
 				score -= otherSpacingPenalty
 			}
-			matches = append(matches, match{featureIndex, nameIndex, score + scoreFeature(&i.features[featureIndex], near)})
+			matches = insertMatch(matches, match{featureIndex, nameIndex, score + scoreFeature(&i.features[featureIndex], near)})
 		}
 	}
-	slices.SortFunc(matches, func(left, right match) int {
-		return cmp.Or(cmp.Compare(right.score, left.score), cmp.Compare(left.featureIndex, right.featureIndex))
-	})
 	return matches
 }
 
-// listCandidates returns the features that have one of terms in a name, in their type or as their house number.
-func (i *Index) listCandidates(terms []term) []int32 {
-	var candidates []int32
-	for _, t := range terms {
-		for word := range t.qualities {
-			candidates = append(candidates, i.namePostings[word]...)
-		}
-		if id, exists := i.vocabulary.ids[t.word]; exists && len(terms) > 1 {
-			candidates = append(candidates, i.addressPostings[id]...)
+func insertMatch(matches []match, next match) []match {
+	index := len(matches)
+	for index > 0 && matches[index-1].score < next.score {
+		index--
+	}
+	matches = slices.Insert(matches, index, next)
+	return matches[:min(len(matches), maxMatchCount)]
+}
+
+// findCandidates returns the features that have a word for every term.
+func (i *Index) findCandidates(terms []*term) *bitset.BitSet {
+	sources := []postings{i.namePostings}
+	if len(terms) > 1 {
+		sources = append(sources, i.contextPostings)
+		if slices.ContainsFunc(terms, func(t *term) bool { return isNumber(t.word) }) {
+			sources = append(sources, i.addressPostings)
 		}
 	}
-	slices.Sort(candidates)
-	return slices.Compact(candidates)
+	candidates := bitset.New(uint(len(i.features))).SetAll()
+	for _, t := range terms {
+		hasTerm := bitset.New(candidates.Len())
+		for _, word := range t.matchedWords {
+			for _, source := range sources {
+				for _, featureIndex := range source[word] {
+					hasTerm.Set(uint(featureIndex))
+				}
+			}
+		}
+		candidates.InPlaceIntersection(hasTerm)
+	}
+	return candidates
 }
 
 func (i *Index) createSuggestion(m match) Suggestion {

@@ -54,32 +54,40 @@ func (v *vocabulary) findByPrefix(prefix string) []string {
 	return v.sortedWords[start:end]
 }
 
-// matchWord returns the quality of each indexed word that the typed word can mean.
-func (v *vocabulary) matchWord(typed string, allowsTypo bool) map[wordID]float64 {
-	qualities := map[wordID]float64{}
+// createTerm finds the indexed words that a typed word can mean.
+func (v *vocabulary) createTerm(typed string, allowsTypo bool) *term {
+	created := &term{word: typed, qualities: make([]float32, len(v.runes))}
 	if typedRunes := []rune(typed); allowsTypo && !isNumber(typed) {
 		for id, indexedRunes := range v.runes {
 			if quality := matchTypo(typedRunes, indexedRunes); quality > 0 {
-				qualities[wordID(id)] = quality
+				created.setQuality(wordID(id), quality)
 			}
 		}
 	}
 	for _, word := range v.findByPrefix(typed) {
-		qualities[v.ids[word]] = qualityPrefix
+		created.setQuality(v.ids[word], qualityPrefix)
 	}
 	if id, exists := v.ids[typed]; exists {
-		qualities[id] = qualityExact
+		created.setQuality(id, qualityExact)
 	}
-	return qualities
+	return created
 }
 
 // matchTypo returns the quality with which typed matches indexed, or its start, after one edit, or 0.
-func matchTypo(typed, indexed []rune) float64 {
+func matchTypo(typed, indexed []rune) float32 {
 	allowsPrefix := len(typed) >= minTypoPrefixLength
 	for len(typed) > 0 && len(indexed) > 0 && typed[0] == indexed[0] {
 		typed, indexed = typed[1:], indexed[1:]
 	}
-	matchRest := func(typedOffset, indexedOffset int) float64 {
+	if len(typed) > 1 && !slices.Contains(indexed[:min(len(indexed), 3)], typed[1]) {
+		return 0 // One edit moves the next letter by one position at most. Most words end here.
+	}
+	return matchEdit(typed, indexed, allowsPrefix)
+}
+
+// matchEdit is matchTypo for words that differ in their first letter.
+func matchEdit(typed, indexed []rune, allowsPrefix bool) float32 {
+	matchRest := func(typedOffset, indexedOffset int) float32 {
 		end := indexedOffset + len(typed) - typedOffset
 		switch {
 		case typedOffset > len(typed) || end > len(indexed) || !slices.Equal(typed[typedOffset:], indexed[indexedOffset:end]):

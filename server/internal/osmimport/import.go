@@ -7,6 +7,7 @@ import (
 	"errors"
 	"io"
 	"slices"
+	"sync"
 
 	"github.com/paulmach/orb"
 
@@ -56,14 +57,18 @@ func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*da
 		return nil, errNoPlaces
 	}
 
-	return &dataset.Dataset{
+	data := &dataset.Dataset{
 		Region: dataset.Region{
 			Name: options.RegionName, Bounds: bounds, TimeZone: options.TimeZone, CountryCode: options.CountryCode,
 		},
-		Places:   places,
-		Graph:    graph.graph,
-		Features: gazetteer.buildFeatures(bounds),
-	}, nil
+		Places: places,
+		Graph:  graph.graph,
+	}
+	var tasks sync.WaitGroup
+	tasks.Go(func() { sortVertices(&data.Graph) })
+	tasks.Go(func() { data.Features = gazetteer.buildFeatures(bounds) })
+	tasks.Wait()
+	return data, nil
 }
 
 func isRelevant(tags osmfile.Tags) bool {

@@ -1,6 +1,7 @@
 package quota
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"errors"
@@ -17,7 +18,8 @@ import (
 )
 
 // Every commit is synced to disk, and every transaction takes the write lock before it reads.
-const databaseParameters = "_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_busy_timeout=5000&_foreign_keys=on"
+const databaseParameters = "_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_busy_timeout=5000" +
+	"&_foreign_keys=on&_stmt_cache_size=32"
 
 // Options are the dependencies of a Service.
 type Options struct {
@@ -78,12 +80,14 @@ func (s *Service) runTransaction(
 	renewals := map[string]renewal{}
 	for {
 		var quota Quota
-		err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) (err error) {
+		// The driver starts a goroutine for each cancellable statement, which costs more than these
+		// statements do. ctx is checked once instead, as the last step before the commit.
+		err := s.db.WithContext(context.WithoutCancel(ctx)).Transaction(func(db *gorm.DB) (err error) {
 			tx := &transaction{db: db, now: s.options.Now().UTC(), renewals: renewals}
 			if quota, err = tx.loadQuota(installID); err != nil {
 				return err
 			}
-			return change(tx, &quota)
+			return cmp.Or(change(tx, &quota), ctx.Err())
 		})
 		due, isRenewalDue := errors.AsType[renewalDueError](err)
 		if !isRenewalDue {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"slices"
 
+	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
 )
@@ -18,6 +19,8 @@ type Destinations struct {
 	snaps   []snap
 	// edgesByVertex holds the last leg of each walk. The target of such an edge is a destination index.
 	edgesByVertex map[int32][]edge
+	// hasDestination holds the keys of edgesByVertex, and spares most vertices a map lookup.
+	hasDestination bitset.BitSet
 }
 
 // Walk is the shortest walk to one destination.
@@ -41,6 +44,7 @@ func (n *Network) SnapDestinations(points []orb.Point) *Destinations {
 		for _, leg := range n.listSnapEdges(snapped) {
 			lastLeg := edge{int32(index), leg.lengthM}
 			destinations.edgesByVertex[leg.target] = append(destinations.edgesByVertex[leg.target], lastLeg)
+			destinations.hasDestination.Set(uint(leg.target))
 		}
 	}
 	return destinations
@@ -74,6 +78,7 @@ func (d *Destinations) seedTree(tree *pathTree, origin snap) {
 	firstLegs := d.network.listSnapEdges(origin)
 	for _, leg := range firstLegs {
 		tree.relaxVertex(leg.target, noIndex, leg.lengthM)
+		tree.queue.pushStep(step{leg.lengthM, leg.target, noIndex})
 	}
 	for _, leg := range d.edgesByVertex[firstLegs[0].target] {
 		if end := d.snaps[leg.target]; end.segmentIndex == origin.segmentIndex {
@@ -108,10 +113,30 @@ func (d *Destinations) expandVertex(tree *pathTree, current step) {
 		return // A shorter walk superseded this queue entry.
 	}
 	for _, leg := range d.network.getEdges(current.vertex) {
-		tree.relaxVertex(leg.target, current.vertex, current.distanceM+leg.lengthM)
+		d.followEdge(tree, current.vertex, leg)
+	}
+	if !d.hasDestination.Test(uint(current.vertex)) {
+		return
 	}
 	for _, leg := range d.edgesByVertex[current.vertex] {
 		tree.queue.pushStep(step{current.distanceM + leg.lengthM, current.vertex, leg.target})
+	}
+}
+
+// followEdge relaxes leg and the bends after it. Only the next junction or destination enters the queue.
+func (d *Destinations) followEdge(tree *pathTree, source int32, leg edge) {
+	distanceM := tree.labels[source].distanceM + leg.lengthM
+	for tree.relaxVertex(leg.target, source, distanceM) {
+		edges := d.network.getEdges(leg.target)
+		if len(edges) != 2 || d.hasDestination.Test(uint(leg.target)) {
+			tree.queue.pushStep(step{distanceM, leg.target, noIndex})
+			return
+		}
+		onward := edges[0]
+		if onward.target == source {
+			onward = edges[1]
+		}
+		source, leg, distanceM = leg.target, onward, distanceM+onward.lengthM
 	}
 }
 

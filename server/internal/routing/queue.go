@@ -1,7 +1,5 @@
 package routing
 
-import "container/heap"
-
 // step is a walk that ends at a vertex or, past that vertex, at a destination.
 type step struct {
 	distanceM float32
@@ -13,19 +11,31 @@ type step struct {
 
 const noIndex = -1
 
-// stepQueue is a min-heap by distance.
+// stepQueue is a binary min-heap by distance. container/heap allocates for each item, and took half of
+// the time of a search.
 type stepQueue []step
 
-func (q stepQueue) Len() int           { return len(q) }
-func (q stepQueue) Less(i, j int) bool { return q[i].distanceM < q[j].distanceM }
-func (q stepQueue) Swap(i, j int)      { q[i], q[j] = q[j], q[i] }
-func (q *stepQueue) Push(item any)     { *q = append(*q, item.(step)) }
-
-func (q *stepQueue) Pop() any {
-	last := (*q)[len(*q)-1]
-	*q = (*q)[:len(*q)-1]
-	return last
+func (q *stepQueue) pushStep(next step) {
+	*q = append(*q, next)
+	steps, index := *q, len(*q)-1
+	for parent := (index - 1) / 2; index > 0 && steps[parent].distanceM > next.distanceM; parent = (index - 1) / 2 {
+		steps[index], index = steps[parent], parent
+	}
+	steps[index] = next
 }
 
-func (q *stepQueue) pushStep(next step) { heap.Push(q, next) }
-func (q *stepQueue) popStep() step      { return heap.Pop(q).(step) }
+func (q *stepQueue) popStep() step {
+	steps, lastIndex := *q, len(*q)-1
+	nearest, moved, index := steps[0], steps[lastIndex], 0
+	for child := 1; child < lastIndex; child = 2*index + 1 {
+		if steps[child+1].distanceM < steps[child].distanceM {
+			child++
+		}
+		if steps[child].distanceM >= moved.distanceM {
+			break
+		}
+		steps[index], index = steps[child], child
+	}
+	steps[index], *q = moved, steps[:lastIndex]
+	return nearest
+}

@@ -16,7 +16,7 @@ const (
 	// typicalSnapDistanceM is the radius that is tried first, because it reads far fewer segments.
 	typicalSnapDistanceM = 30
 	minComponentLengthM  = 1000
-	snapCellDegrees      = 0.001
+	snapCellDegrees      = 0.0005
 )
 
 // snap connects a point to the nearest point of a segment.

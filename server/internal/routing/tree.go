@@ -24,14 +24,14 @@ func newPathTree(vertexCount int) *pathTree {
 	return &pathTree{labels: slices.Repeat([]label{unreachedLabel}, vertexCount)}
 }
 
-// relaxVertex records a walk to vertex through parent if it is the shortest so far.
-func (t *pathTree) relaxVertex(vertex, parent int32, distanceM float32) {
+// relaxVertex records a walk to vertex through parent, and returns true, if it is the shortest so far.
+func (t *pathTree) relaxVertex(vertex, parent int32, distanceM float32) bool {
 	if distanceM >= t.labels[vertex].distanceM {
-		return
+		return false
 	}
 	t.reached = append(t.reached, vertex)
 	t.labels[vertex] = label{distanceM, parent}
-	t.queue.pushStep(step{distanceM, vertex, noIndex})
+	return true
 }
 
 func (t *pathTree) reset() {
