@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"sync"
 	"time"
 
@@ -69,6 +70,7 @@ func New(ctx context.Context, options Options) (*Application, error) {
 	tasks.Go(func() { provider = search.NewRouteProvider(catalog, data.Graph) })
 	tasks.Go(func() { geocoder = geocode.NewIndex(data.Features) })
 	tasks.Wait()
+	runtime.GC() // Requests then reuse the memory of the index build instead of faulting in new pages.
 	if options.WrapProvider != nil {
 		provider = options.WrapProvider(provider, calendar)
 	}

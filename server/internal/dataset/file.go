@@ -67,8 +67,18 @@ func readTables(db *gorm.DB) (*Dataset, error) {
 	data := &Dataset{}
 	var reads errgroup.Group
 	reads.Go(func() error { return db.Take(&data.Region).Error })
-	reads.Go(func() error { return db.Find(&data.Places).Error })
-	reads.Go(func() error { return db.Find(&data.Features).Error })
+	reads.Go(func() error { return readRows(db, &data.Places) })
+	reads.Go(func() error { return readRows(db, &data.Features) })
 	reads.Go(func() error { return db.Take(&data.Graph).Error })
 	return data, reads.Wait()
+}
+
+// readRows loads a whole table into a slice with no spare capacity.
+func readRows[Row any](db *gorm.DB, rows *[]Row) error {
+	var rowCount int64
+	if err := db.Model(rows).Count(&rowCount).Error; err != nil {
+		return err
+	}
+	*rows = make([]Row, 0, rowCount)
+	return db.Find(rows).Error
 }

@@ -69,9 +69,10 @@ func convertZeroToNil[T comparable](value T) *T {
 }
 
 func encodeRoute(route orb.LineString) string {
-	coordinates := make([][]float64, len(route))
+	latLons, coordinates := make([][2]float64, len(route)), make([][]float64, len(route))
 	for index, point := range route {
-		coordinates[index] = []float64{point.Lat(), point.Lon()}
+		latLons[index] = [2]float64{point.Lat(), point.Lon()}
+		coordinates[index] = latLons[index][:]
 	}
 	return string(polyline.EncodeCoords(coordinates))
 }

@@ -77,6 +77,7 @@ func (s *scan) runPass(ctx context.Context, file io.ReadSeeker, elementType osm.
 	scanner.SkipNodes = elementType != osm.TypeNode
 	scanner.SkipWays = elementType != osm.TypeWay
 	scanner.SkipRelations = elementType != osm.TypeRelation
+	scanner.FilterNode = s.filterNode
 	scanner.FilterWay = func(way *osm.Way) bool { return s.isMemberWay[way.ID] || s.IsSelected(Tags(way.Tags)) }
 
 	header, err := scanner.Header()
@@ -109,13 +110,18 @@ func (s *scan) readRelation(relation *osm.Relation) {
 	}
 }
 
-func (s *scan) readNode(node *osm.Node) {
-	if s.Bounds != nil && !s.Bounds.Contains(node.Point()) {
-		return
+// filterNode runs on the decoder's goroutines. It leaves tags only on the selected nodes.
+func (s *scan) filterNode(node *osm.Node) bool {
+	if len(node.Tags) > 0 && !s.IsSelected(Tags(node.Tags)) {
+		node.Tags = nil
 	}
+	return s.Bounds == nil || s.Bounds.Contains(node.Point())
+}
+
+func (s *scan) readNode(node *osm.Node) {
 	location := newNodeLocation(node)
 	s.nodes = append(s.nodes, location)
-	if tags := Tags(node.Tags); len(tags) > 0 && s.IsSelected(tags) {
+	if tags := Tags(node.Tags); len(tags) > 0 {
 		lines := orb.MultiLineString{{location.getPoint()}}
 		s.VisitElement(Element{Type: osm.TypeNode, Ref: int64(node.ID), Tags: tags, Lines: lines})
 	}

@@ -10,23 +10,35 @@ import (
 	"nearfoot/server/internal/osmfile"
 )
 
-// categoryRules are in order of precedence.
-var categoryRules = []struct {
-	category dataset.Category
-	key      string
-	values   []string
-}{
-	{dataset.CategoryRestaurant, "amenity", []string{"restaurant"}},
-	{dataset.CategoryCafe, "amenity", []string{"cafe"}},
-	{dataset.CategoryFastFood, "amenity", []string{"fast_food", "food_court"}},
-	{dataset.CategoryBar, "amenity", []string{"bar", "pub", "biergarten"}},
-	{dataset.CategoryPharmacy, "amenity", []string{"pharmacy"}},
-	{dataset.CategoryATM, "amenity", []string{"atm"}},
-	{dataset.CategoryToilets, "amenity", []string{"toilets"}},
-	{dataset.CategoryHotel, "tourism", []string{"hotel", "hostel", "guest_house", "motel"}},
-	{dataset.CategoryMuseum, "tourism", []string{"museum"}},
-	{dataset.CategoryGrocery, "shop", []string{"supermarket", "convenience", "greengrocer"}},
-	{dataset.CategoryBakery, "shop", []string{"bakery"}},
+// categoryKeys are in order of precedence.
+var categoryKeys = []string{"amenity", "tourism", "shop"}
+
+var categoriesByTag = map[string]map[string]dataset.Category{
+	"amenity": {
+		"restaurant": dataset.CategoryRestaurant,
+		"cafe":       dataset.CategoryCafe,
+		"fast_food":  dataset.CategoryFastFood,
+		"food_court": dataset.CategoryFastFood,
+		"bar":        dataset.CategoryBar,
+		"pub":        dataset.CategoryBar,
+		"biergarten": dataset.CategoryBar,
+		"pharmacy":   dataset.CategoryPharmacy,
+		"atm":        dataset.CategoryATM,
+		"toilets":    dataset.CategoryToilets,
+	},
+	"tourism": {
+		"hotel":       dataset.CategoryHotel,
+		"hostel":      dataset.CategoryHotel,
+		"guest_house": dataset.CategoryHotel,
+		"motel":       dataset.CategoryHotel,
+		"museum":      dataset.CategoryMuseum,
+	},
+	"shop": {
+		"supermarket": dataset.CategoryGrocery,
+		"convenience": dataset.CategoryGrocery,
+		"greengrocer": dataset.CategoryGrocery,
+		"bakery":      dataset.CategoryBakery,
+	},
 }
 
 var (
@@ -40,9 +52,9 @@ func classifyPlace(tags osmfile.Tags) (category dataset.Category, subcategory st
 	if isDisused(tags) || tags.HasValue("access", "private", "no") {
 		return "", ""
 	}
-	for _, rule := range categoryRules {
-		if value := getFirstValue(tags, rule.key); slices.Contains(rule.values, value) {
-			return rule.category, value
+	for _, key := range categoryKeys {
+		if value := getFirstValue(tags, key); value != "" && categoriesByTag[key][value] != "" {
+			return categoriesByTag[key][value], value
 		}
 	}
 	switch shop := getFirstValue(tags, "shop"); {

@@ -13,7 +13,7 @@ import (
 const (
 	districtRadiusM     = 2000
 	townRadiusM         = 8000
-	districtCellDegrees = 0.02
+	districtCellDegrees = 0.005
 )
 
 // districtIndex finds the nearest center of a district or town. Extracts rarely hold whole boundaries.

@@ -12,27 +12,27 @@ import (
 // elementGroup is the elements that describe one real object.
 type elementGroup []osmfile.Element
 
-// duplicateFinder groups the elements that share a key and whose bounds intersect, transitively.
-type duplicateFinder struct {
-	elements     []osmfile.Element
+// duplicateFinder groups the items that share a key and whose bounds intersect, transitively.
+type duplicateFinder[Item any] struct {
+	items        []Item
 	bounds       []orb.Bound
 	indexesByKey map[string][]int32
 }
 
-func newDuplicateFinder() *duplicateFinder {
-	return &duplicateFinder{indexesByKey: map[string][]int32{}}
+func newDuplicateFinder[Item any]() *duplicateFinder[Item] {
+	return &duplicateFinder[Item]{indexesByKey: map[string][]int32{}}
 }
 
-func (f *duplicateFinder) addElement(element osmfile.Element, bound orb.Bound, keys ...string) {
+func (f *duplicateFinder[Item]) addItem(item Item, bound orb.Bound, keys ...string) {
 	for _, key := range keys {
-		f.indexesByKey[key] = append(f.indexesByKey[key], int32(len(f.elements)))
+		f.indexesByKey[key] = append(f.indexesByKey[key], int32(len(f.items)))
 	}
-	f.elements, f.bounds = append(f.elements, element), append(f.bounds, bound)
+	f.items, f.bounds = append(f.items, item), append(f.bounds, bound)
 }
 
-// listGroups keeps the order in which the elements were added, between groups and inside each.
-func (f *duplicateFinder) listGroups() []elementGroup {
-	sets := unionfind.New(len(f.elements))
+// listGroups keeps the order in which the items were added, between groups and inside each.
+func (f *duplicateFinder[Item]) listGroups() [][]Item {
+	sets := unionfind.New(len(f.items))
 	for _, indexes := range f.indexesByKey {
 		for position, left := range indexes {
 			for _, right := range indexes[position+1:] {
@@ -43,15 +43,15 @@ func (f *duplicateFinder) listGroups() []elementGroup {
 		}
 	}
 
-	var groups []elementGroup
+	var groups [][]Item
 	groupIndexes := map[int32]int{}
-	for index, element := range f.elements {
+	for index, item := range f.items {
 		root := sets.FindRoot(int32(index))
 		if _, exists := groupIndexes[root]; !exists {
 			groupIndexes[root] = len(groups)
 			groups = append(groups, nil)
 		}
-		groups[groupIndexes[root]] = append(groups[groupIndexes[root]], element)
+		groups[groupIndexes[root]] = append(groups[groupIndexes[root]], item)
 	}
 	return groups
 }

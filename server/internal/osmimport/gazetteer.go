@@ -7,6 +7,7 @@ import (
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
+	"github.com/paulmach/orb/planar"
 	"github.com/paulmach/orb/simplify"
 
 	"nearfoot/server/internal/dataset"
@@ -26,12 +27,18 @@ var mergeDistancesM = map[dataset.FeatureType]float64{
 
 type gazetteerBuilder struct {
 	countryCode string
-	named       *duplicateFinder
-	addresses   *duplicateFinder
+	named       *duplicateFinder[osmfile.Element]
+	addresses   *duplicateFinder[addressPoint]
+}
+
+// addressPoint is all that is kept of an element with an address, because a city has so many.
+type addressPoint struct {
+	label, keywords string
+	center          orb.Point
 }
 
 func newGazetteerBuilder(countryCode string) *gazetteerBuilder {
-	return &gazetteerBuilder{countryCode, newDuplicateFinder(), newDuplicateFinder()}
+	return &gazetteerBuilder{countryCode, newDuplicateFinder[osmfile.Element](), newDuplicateFinder[addressPoint]()}
 }
 
 func hasAddress(tags osmfile.Tags) bool {
@@ -43,11 +50,12 @@ func (b *gazetteerBuilder) addElement(element osmfile.Element) {
 		return geo.BoundPad(element.Lines.Bound(), mergeDistancesM[featureType]/2)
 	}
 	if hasAddress(element.Tags) {
-		key := strings.ToLower(formatAddress(element.Tags, b.countryCode))
-		b.addresses.addElement(element, padBound(dataset.FeatureAddress), key)
+		label := formatAddress(element.Tags, b.countryCode)
+		address := addressPoint{label, getKeywords(element.Tags), findCenter(element.Lines, element.IsClosed)}
+		b.addresses.addItem(address, padBound(dataset.FeatureAddress), strings.ToLower(label))
 	}
 	if featureType, _ := classifyFeature(element.Tags); featureType != "" {
-		b.named.addElement(element, padBound(featureType), listMergeKeys(featureType, element.Tags)...)
+		b.named.addItem(element, padBound(featureType), listMergeKeys(featureType, element.Tags)...)
 	}
 }
 
@@ -68,12 +76,13 @@ func listMergeKeys(featureType dataset.FeatureType, tags osmfile.Tags) []string 
 
 // buildFeatures returns the features whose center is inside bounds.
 func (b *gazetteerBuilder) buildFeatures(bounds orb.Bound) []dataset.Feature {
-	var features []dataset.Feature
-	for _, group := range b.named.listGroups() {
+	namedGroups, addressGroups := b.named.listGroups(), b.addresses.listGroups()
+	features := make([]dataset.Feature, 0, len(namedGroups)+len(addressGroups))
+	for _, group := range namedGroups {
 		features = append(features, b.createNamedFeature(group))
 	}
-	for _, group := range b.addresses.listGroups() {
-		features = append(features, b.createAddressFeature(group))
+	for _, group := range addressGroups {
+		features = append(features, createAddressFeature(group))
 	}
 	assignDistricts(features)
 	return slices.DeleteFunc(features, func(feature dataset.Feature) bool { return !bounds.Contains(feature.Point()) })
@@ -81,7 +90,7 @@ func (b *gazetteerBuilder) buildFeatures(bounds orb.Bound) []dataset.Feature {
 
 func (b *gazetteerBuilder) createNamedFeature(group elementGroup) dataset.Feature {
 	slices.SortStableFunc(group, func(left, right osmfile.Element) int {
-		return cmp.Compare(geo.Length(right.Lines), geo.Length(left.Lines))
+		return cmp.Compare(planar.Length(right.Lines), planar.Length(left.Lines))
 	})
 	largest, tags := group[0], group.mergeTags()
 	names := listNames(tags)
@@ -106,19 +115,22 @@ func (b *gazetteerBuilder) createNamedFeature(group elementGroup) dataset.Featur
 	}
 	lines = spatial.JoinLines(lines)
 	feature.Position = dataset.NewPosition(findCenter(lines, feature.IsArea))
-	if geo.Length(lines) > 0 {
+	if planar.Length(lines) > 0 {
 		feature.Lines = simplify.DouglasPeucker(lineToleranceDegrees).MultiLineString(lines)
 	}
 	return feature
 }
 
-func (b *gazetteerBuilder) createAddressFeature(group elementGroup) dataset.Feature {
+func createAddressFeature(group []addressPoint) dataset.Feature {
+	mostComplete := slices.MaxFunc(group, func(left, right addressPoint) int {
+		return cmp.Compare(len(left.keywords), len(right.keywords))
+	})
 	return dataset.Feature{
-		Position:  dataset.NewPosition(findCenter(group[0].Lines, group[0].IsClosed)),
+		Position:  dataset.NewPosition(group[0].center),
 		Type:      dataset.FeatureAddress,
 		TypeLabel: "Address",
-		Label:     formatAddress(group[0].Tags, b.countryCode),
-		Keywords:  getKeywords(group.mergeTags()),
+		Label:     group[0].label,
+		Keywords:  mostComplete.keywords,
 	}
 }
 

@@ -16,6 +16,8 @@ import (
 	"nearfoot/server/internal/ratings"
 )
 
+const graphQueueLength = 1024
+
 var errNoPlaces = errors.New("extract has no place inside the bounds; the order of --bbox is west,south,east,north")
 
 // Options describe the region of an extract.
@@ -31,16 +33,29 @@ type Options struct {
 
 // BuildDataset reads the places, the gazetteer and the walking graph from a PBF file.
 func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*dataset.Dataset, error) {
-	graph, placeFinder, gazetteer := newGraphBuilder(), newDuplicateFinder(), newGazetteerBuilder(options.CountryCode)
+	graph, gazetteer := newGraphBuilder(), newGazetteerBuilder(options.CountryCode)
+	placeFinder := newDuplicateFinder[osmfile.Element]()
+
+	// The graph takes as long to build as everything else, so it has its own goroutine.
+	var tasks sync.WaitGroup
+	defer tasks.Wait()
+	graphElements := make(chan osmfile.Element, graphQueueLength)
+	tasks.Go(func() {
+		for element := range graphElements {
+			graph.addElement(element)
+		}
+		sortVertices(&graph.graph)
+	})
 	headerBounds, err := osmfile.ScanElements(ctx, file, osmfile.Options{
 		Bounds:     options.Bounds,
 		IsSelected: isRelevant,
 		VisitElement: func(element osmfile.Element) {
-			graph.addElement(element)
+			graphElements <- element
 			addPlaceElement(placeFinder, element)
 			gazetteer.addElement(element)
 		},
 	})
+	close(graphElements)
 	if err != nil {
 		return nil, err
 	}
@@ -57,18 +72,13 @@ func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*da
 		return nil, errNoPlaces
 	}
 
-	data := &dataset.Dataset{
-		Region: dataset.Region{
-			Name: options.RegionName, Bounds: bounds, TimeZone: options.TimeZone, CountryCode: options.CountryCode,
-		},
-		Places: places,
-		Graph:  graph.graph,
-	}
-	var tasks sync.WaitGroup
-	tasks.Go(func() { sortVertices(&data.Graph) })
-	tasks.Go(func() { data.Features = gazetteer.buildFeatures(bounds) })
+	features := gazetteer.buildFeatures(bounds)
 	tasks.Wait()
-	return data, nil
+
+	region := dataset.Region{
+		Name: options.RegionName, Bounds: bounds, TimeZone: options.TimeZone, CountryCode: options.CountryCode,
+	}
+	return &dataset.Dataset{Region: region, Places: places, Features: features, Graph: graph.graph}, nil
 }
 
 func isRelevant(tags osmfile.Tags) bool {

@@ -18,7 +18,7 @@ const (
 	areaPaddingM = 15
 )
 
-func addPlaceElement(finder *duplicateFinder, element osmfile.Element) {
+func addPlaceElement(finder *duplicateFinder[osmfile.Element], element osmfile.Element) {
 	category, subcategory := classifyPlace(element.Tags)
 	if category == "" {
 		return
@@ -28,7 +28,7 @@ func addPlaceElement(finder *duplicateFinder, element osmfile.Element) {
 		paddingM = nodePaddingM
 	}
 	key := string(category) + "/" + strings.ToLower(cmp.Or(getPlaceName(element.Tags), subcategory))
-	finder.addElement(element, geo.BoundPad(element.Lines.Bound(), paddingM), key)
+	finder.addItem(element, geo.BoundPad(element.Lines.Bound(), paddingM), key)
 }
 
 func getPlaceName(tags osmfile.Tags) string {

@@ -10,6 +10,8 @@ import (
 	"github.com/paulmach/orb/geo"
 )
 
+const typicalRouteLength = 32
+
 // ErrStartOffNetwork means that no walk can be routed from the start.
 var ErrStartOffNetwork = errors.New("start is over 200 m from the walking graph")
 
@@ -142,7 +144,7 @@ func (d *Destinations) followEdge(tree *pathTree, source int32, leg edge) {
 
 func (d *Destinations) traceRoute(tree *pathTree, origin snap, last step) orb.LineString {
 	end := d.snaps[last.destination]
-	route := orb.LineString{end.origin, end.onSegment}
+	route := append(make(orb.LineString, 0, typicalRouteLength), end.origin, end.onSegment)
 	for vertex := last.vertex; vertex != noIndex; vertex = tree.labels[vertex].parent {
 		route = append(route, d.network.graph.Vertices[vertex])
 	}

@@ -62,7 +62,11 @@ func (s *Service) FindPlaces(ctx context.Context, query Query) (Outcome, error) 
 	if !s.Bounds.Contains(query.Start) {
 		return Outcome{}, ErrOutsideRegion
 	}
-	outcome := Outcome{ExcludedCounts: map[Exclusion]int{}, SearchedAt: s.Now().Truncate(time.Minute)}
+	outcome := Outcome{
+		Results:        make([]Result, 0, maxResultCount),
+		ExcludedCounts: map[Exclusion]int{},
+		SearchedAt:     s.Now().Truncate(time.Minute),
+	}
 	week := s.Calendar.GetWeek(outcome.SearchedAt)
 
 	maxWalkMin := query.MaxWalkMin
