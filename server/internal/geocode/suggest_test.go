@@ -1,0 +1,95 @@
+package geocode_test
+
+import (
+	"slices"
+	"testing"
+
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"nearfoot/server/internal/dataset"
+	"nearfoot/server/internal/geocode"
+	"nearfoot/server/internal/testkit"
+)
+
+func TestFirstSuggestionInHelsinki(t *testing.T) {
+	index := geocode.NewIndex(testkit.LoadHelsinki(t).Features)
+	for expected, texts := range map[string][]string{
+		"Helsinki Central Railway Station": {"central station", "station central", "train station", "steissi"},
+		"Lönnrotinkatu":                    {"lonnrotinkatu", "LÖNNROTINKATU ", "lönnr", "Lo\u0308nnrotinkatu"},
+		"Mannerheimintie":                  {"Manerheimintie", "Mannerhiemintie", "Mannerheimvägen", "mannerheimin tie"},
+		"Bulevardi 13": {
+			"13 Bulevardi", "Bulevardi 13", "Bulevardi 13, 00120 Helsinki", "bulevardi 13 helsinki",
+			"Bulevardi, 13, Finland",
+		},
+	} {
+		for _, text := range texts {
+			suggestions := index.SuggestLocations(text, nil)
+			require.NotEmpty(t, suggestions, text)
+			assert.Equal(t, expected, suggestions[0].Label, text)
+		}
+	}
+}
+
+func TestStreetAndStationAppearOnce(t *testing.T) {
+	index := geocode.NewIndex(testkit.LoadHelsinki(t).Features)
+	for text, featureType := range map[string]dataset.FeatureType{
+		"lönnrotinkatu": dataset.FeatureStreet, "railway station": dataset.FeatureStation,
+	} {
+		hasOtherType := func(suggestion geocode.Suggestion) bool { return suggestion.Type != featureType }
+		assert.Len(t, slices.DeleteFunc(index.SuggestLocations(text, nil), hasOtherType), 1, text)
+	}
+}
+
+func TestSecondaryLabelShowsOtherNameThatMatched(t *testing.T) {
+	suggestions := geocode.NewIndex(testkit.LoadHelsinki(t).Features).SuggestLocations("Mannerheimvägen", nil)
+
+	assert.Contains(t, suggestions[0].SecondaryLabel, "Street · Mannerheimvägen")
+}
+
+func TestQuerySyntaxIsPlainText(t *testing.T) {
+	index := geocode.NewIndex(testkit.LoadHelsinki(t).Features)
+	for _, text := range []string{"%%%", "' OR 1=1 --", `"(*`, "\xff\x00", "91.0001, 24.9415"} {
+		assert.Empty(t, index.SuggestLocations(text, nil), text)
+	}
+}
+
+func TestSuggestionsAreLimitedToEight(t *testing.T) {
+	assert.Len(t, geocode.NewIndex(testkit.LoadHelsinki(t).Features).SuggestLocations("hotel", nil), 8)
+}
+
+func TestPastedCoordinatesAreSuggested(t *testing.T) {
+	for text, expected := range map[string]orb.Point{
+		"60.1713, 24.9415":          {24.9415, 60.1713},
+		"60,1713 24,9415":           {24.9415, 60.1713},
+		"(60.1713,24.9415)":         {24.9415, 60.1713},
+		`60°10'16.7"N 24°56'29.4"E`: {24.9415, 60.1713},
+		"33.8688° S, 70.5° W":       {-70.5, -33.8688},
+		"-33.8688; -70.5":           {-70.5, -33.8688},
+	} {
+		suggestions := geocode.NewIndex(nil).SuggestLocations(text, nil)
+		require.Len(t, suggestions, 1, text)
+		assert.Less(t, geo.Distance(expected, suggestions[0].Point), 2.0, text)
+	}
+}
+
+func TestNameIsFoundAsPeopleTypeIt(t *testing.T) {
+	for label, text := range map[string]string{
+		"Hauptstraße": "hauptstrasse", "Тверская улица": "ул тверская", "Ακρόπολης": "ΑΚΡΟΠΟΛΗΣ", "東京中央駅": "中央駅",
+		"Paral·lel": "parallel", "McDonald's": "mcdonalds", "K-Market": "kmarket", "Łódź": "lodz",
+	} {
+		index := geocode.NewIndex([]dataset.Feature{{Label: label}})
+		assert.Len(t, index.SuggestLocations(text, nil), 1, text)
+	}
+}
+
+func TestNearerOfTwoEqualMatchesIsFirst(t *testing.T) {
+	near := testkit.NewPoint(3000, 0)
+	index := geocode.NewIndex([]dataset.Feature{
+		{Label: "Market", District: "West"}, {Label: "Market", District: "East", Position: dataset.NewPosition(near)},
+	})
+
+	assert.Equal(t, near, index.SuggestLocations("market", &near)[0].Point)
+}

@@ -1,0 +1,60 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"nearfoot/server/api"
+	"nearfoot/server/internal/testkit"
+)
+
+func assertInvalidRequest(t *testing.T, response *httptest.ResponseRecorder, expectedMessage string) {
+	t.Helper()
+	actual := testkit.DecodeBody[api.Error](t, response, http.StatusBadRequest)
+	assert.Equal(t, api.ErrorCodeInvalidRequest, actual.Code)
+	assert.Contains(t, actual.Message, expectedMessage)
+}
+
+func TestInvalidBodyFieldIsNamedWithItsValue(t *testing.T) {
+	client := newClient(t)
+	for expected, editRequest := range map[string]func(*api.SearchRequest){
+		"startLat is 91":     func(request *api.SearchRequest) { request.StartLat = 91 },
+		"maxWalkMin is 61":   func(request *api.SearchRequest) { request.MaxWalkMin = 61 },
+		"minOpenMin is -5":   func(request *api.SearchRequest) { request.MinOpenMin = new(-5) },
+		`placeType is "zoo"`: func(request *api.SearchRequest) { request.PlaceType = "zoo" },
+	} {
+		request := testkit.NewSearchRequest()
+		editRequest(&request)
+		assertInvalidRequest(t, client.SendSearch(request), expected)
+	}
+}
+
+func TestMalformedBodyIsRejected(t *testing.T) {
+	client := newClient(t)
+	for body, expected := range map[string]string{`{}`: "id is missing", `{"id"`: "body: ", ``: "body: ", `[]`: "body is []"} {
+		assertInvalidRequest(t, client.SendSearch(body), expected)
+	}
+}
+
+func TestInvalidParameterIsNamed(t *testing.T) {
+	client := newClient(t)
+	for target, expected := range map[string]string{
+		"/geo/suggest": "q: value is required",
+		"/geo/suggest?q=" + strings.Repeat("a", 201): "maximum string length is 200",
+		"/geo/reverse?lat=north&lon=0":               "lat: value north",
+		"/geo/reverse?lat=NaN&lon=0":                 "NaN",
+	} {
+		assertInvalidRequest(t, client.SendRequest(http.MethodGet, target, nil), expected)
+	}
+}
+
+func TestInstallIDMustBeUUID(t *testing.T) {
+	client := newClient(t)
+	client.Header.Set("X-Install-Id", "me")
+
+	assertInvalidRequest(t, client.SendRequest(http.MethodGet, "/quota", nil), `X-Install-Id is "me"`)
+}

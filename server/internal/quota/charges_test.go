@@ -1,0 +1,118 @@
+package quota_test
+
+import (
+	"context"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"nearfoot/server/internal/quota"
+	"nearfoot/server/internal/sqlitefile"
+)
+
+func TestUnknownInstallHasFiveFreeSearches(t *testing.T) {
+	assert.Equal(t, balance{free: 5}, newInstall(t).getBalance())
+}
+
+func TestReadingUnknownInstallCreatesNoRow(t *testing.T) {
+	user := newInstall(t)
+	user.getQuota()
+	db, pool, err := sqlitefile.Open(user.path, "mode=ro")
+	require.NoError(t, err)
+
+	var rowCount int64
+	require.NoError(t, db.Model(&quota.Quota{}).Count(&rowCount).Error)
+	require.NoError(t, pool.Close())
+	assert.Zero(t, rowCount)
+}
+
+func TestDeductionOrderIsFreeThenMonthlyThenPack(t *testing.T) {
+	user := newInstall(t)
+	user.creditPurchases(subscriptionID, packID)
+
+	user.deductSearches(6)
+	assert.Equal(t, balance{monthly: 29, pack: 20}, user.getBalance())
+	user.deductSearches(30)
+	assert.Equal(t, balance{pack: 19}, user.getBalance())
+}
+
+func TestRepeatOfLastSearchIsDuplicateRatherThanExhausted(t *testing.T) {
+	user := newInstall(t)
+	requestIDs := user.deductSearches(5)
+
+	assert.ErrorIs(t, user.deductSearch(requestIDs[4]), quota.ErrDuplicateRequest)
+}
+
+func TestDisconnectedClientIsNotCharged(t *testing.T) {
+	user := newInstall(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := user.service.DeductSearch(ctx, quota.Deduction{InstallID: user.id, RequestID: "request"})
+
+	require.ErrorIs(t, err, context.Canceled)
+	assert.Equal(t, balance{free: 5}, user.getBalance())
+}
+
+func TestBalanceSurvivesRestart(t *testing.T) {
+	user := newInstall(t)
+	user.creditPurchases(subscriptionID, packID)
+	user.deductSearches(1)
+	expected := user.getQuota()
+
+	require.NoError(t, user.service.Close())
+	user.openService()
+
+	assert.Equal(t, expected, user.getQuota())
+}
+
+func TestRefundReturnsSearchToItsSource(t *testing.T) {
+	user := newInstall(t)
+	user.creditPurchases(subscriptionID, packID)
+	requestIDs := user.deductSearches(37)
+
+	user.refundSearches(requestIDs[0], requestIDs[5], requestIDs[35])
+
+	assert.Equal(t, balance{free: 1, monthly: 1, pack: 19}, user.getBalance())
+}
+
+func TestSearchIsRefundedOnce(t *testing.T) {
+	user := newInstall(t)
+	requestIDs := user.deductSearches(2)
+
+	user.refundSearches(requestIDs[0], requestIDs[0])
+
+	assert.Equal(t, balance{free: 4}, user.getBalance())
+}
+
+func TestRefundOfUnchargedOrForeignRequestChangesNothing(t *testing.T) {
+	user := newInstall(t)
+
+	user.refundSearches("uncharged", user.addInstall().deductSearches(1)[0])
+
+	assert.Equal(t, balance{free: 5}, user.getBalance())
+}
+
+func TestSixthRefundIsGrantedOnlyAfterThirtyDays(t *testing.T) {
+	user := newInstall(t)
+	user.refundSearches(user.deductSearches(5)...)
+	sixthID := user.deductSearches(1)[0]
+
+	user.refundSearches(sixthID)
+	assert.Equal(t, balance{free: 4}, user.getBalance())
+	user.setDate("2027-03-03")
+	user.refundSearches(sixthID)
+	assert.Equal(t, balance{free: 5}, user.getBalance())
+}
+
+func TestMonthlySearchIsNotRefundedIntoLaterPeriod(t *testing.T) {
+	user := newInstall(t)
+	user.creditPurchases(subscriptionID)
+	requestIDs := user.deductSearches(6)
+	user.setDate("2027-03-01")
+
+	user.refundSearches(requestIDs[5])
+
+	assert.Equal(t, balance{monthly: 30}, user.getBalance())
+}
