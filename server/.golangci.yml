@@ -36,9 +36,14 @@ formatters:
   enable:
     - gofumpt
     - goimports
+    - golines
   settings:
     gofumpt:
       module-path: nearfoot/server
+    golines:
+      max-len: 120
+      tab-len: 1
+      reformat-tags: false
     goimports:
       local-prefixes:
         - nearfoot/server

@@ -188,11 +188,36 @@ components:
     Category:
       type: string
       enum:
-        [restaurant, cafe, fast_food, bar, pharmacy, grocery, bakery, shop, hotel, museum, atm, toilets]
+        [
+          restaurant,
+          cafe,
+          fast_food,
+          bar,
+          pharmacy,
+          grocery,
+          bakery,
+          shop,
+          hotel,
+          museum,
+          atm,
+          toilets,
+        ]
     SearchRequest:
       type: object
       required:
-        [id, startLat, startLon, startLabel, startSource, placeType, maxWalkMin, openNow, minOpenMin, minRating, createdAt]
+        [
+          id,
+          startLat,
+          startLon,
+          startLabel,
+          startSource,
+          placeType,
+          maxWalkMin,
+          openNow,
+          minOpenMin,
+          minRating,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid, description: New for every attempt. }
         startLat: { $ref: '#/components/schemas/Latitude' }
@@ -242,7 +267,27 @@ components:
     PlaceResult:
       type: object
       required:
-        [placeId, name, category, subcategory, lat, lon, address, rating, ratingCount, distanceM, walkMin, walkSource, routePolyline, isOpenNow, isOpenOnArrival, isAlwaysOpen, closesAt, opensAt, weeklyHours]
+        [
+          placeId,
+          name,
+          category,
+          subcategory,
+          lat,
+          lon,
+          address,
+          rating,
+          ratingCount,
+          distanceM,
+          walkMin,
+          walkSource,
+          routePolyline,
+          isOpenNow,
+          isOpenOnArrival,
+          isAlwaysOpen,
+          closesAt,
+          opensAt,
+          weeklyHours,
+        ]
       properties:
         placeId: { type: string, example: node/123 }
         name: { type: string }
@@ -327,7 +372,19 @@ components:
         featureType:
           type: string
           enum:
-            [station, metro, stop, street, address, district, park, square, landmark, place, coordinates]
+            [
+              station,
+              metro,
+              stop,
+              street,
+              address,
+              district,
+              park,
+              square,
+              landmark,
+              place,
+              coordinates,
+            ]
     Region:
       type: object
       required: [name, bounds, timeZone, categories]
@@ -361,6 +418,19 @@ components:
         code:
           type: string
           enum:
-            [invalid_request, quota_exhausted, not_found, method_not_allowed, duplicate_request, request_too_large, outside_region, purchase_rejected, rate_limited, internal_error, billing_unavailable, timeout]
+            [
+              invalid_request,
+              quota_exhausted,
+              not_found,
+              method_not_allowed,
+              duplicate_request,
+              request_too_large,
+              outside_region,
+              purchase_rejected,
+              rate_limited,
+              internal_error,
+              billing_unavailable,
+              timeout,
+            ]
         message: { type: string }
         quota: { $ref: '#/components/schemas/Quota' }

@@ -19,7 +19,10 @@ func main() {
 	datasetPath := flag.String("dataset", "", "dataset `FILE` that was imported from the extract")
 	outputPath := flag.String("output", "", "GeoJSON `FILE` to write")
 	flag.Parse()
-	command.Run("maplayers", func(ctx context.Context) error { return writeLayers(ctx, *pbfPath, *datasetPath, *outputPath) })
+	command.Run(
+		"maplayers",
+		func(ctx context.Context) error { return writeLayers(ctx, *pbfPath, *datasetPath, *outputPath) },
+	)
 }
 
 // writeLayers also prints the name and bounds of the region as JSON.

@@ -26,7 +26,11 @@ func newClient(t *testing.T) *testkit.Client {
 func TestInventedTransactionIsNotCredited(t *testing.T) {
 	client := newClient(t)
 
-	response := client.SendRequest(http.MethodPost, "/purchases", `{"kind":"pack20","storeTransactionId":"sandbox-pack20-1"}`)
+	response := client.SendRequest(
+		http.MethodPost,
+		"/purchases",
+		`{"kind":"pack20","storeTransactionId":"sandbox-pack20-1"}`,
+	)
 
 	assert.Equal(t, http.StatusServiceUnavailable, response.Code)
 	assert.Zero(t, client.GetQuota().PackLeft)

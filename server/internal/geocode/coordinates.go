@@ -33,7 +33,8 @@ func parseAngle(groups []string) float64 {
 		number, _ := strconv.ParseFloat(strings.Replace(group, ",", ".", 1), 64) // An empty group is 0.
 		return number
 	}
-	sign, decimal, degrees, minutes, seconds, hemisphere := groups[0], groups[1], groups[2], groups[3], groups[4], groups[5]
+	sign, decimal, hemisphere := groups[0], groups[1], groups[5]
+	degrees, minutes, seconds := groups[2], groups[3], groups[4]
 	angle := parseGroup(decimal) + parseGroup(degrees) + parseGroup(minutes)/60 + parseGroup(seconds)/3600
 	if strings.ContainsAny(sign+hemisphere, "-−SW") {
 		return -angle

@@ -39,7 +39,10 @@ func measureRecall(t *testing.T, editText func(*rand.Rand, []rune) []rune) float
 		labels := labelsByType[sampledTypes[sampleIndex%len(sampledTypes)]]
 		label := labels[random.IntN(len(labels))]
 		text := string(editText(random, []rune(accentPattern.ReplaceAllString(norm.NFD.String(strings.ToLower(label)), ""))))
-		rank := slices.IndexFunc(index.SuggestLocations(text, nil), func(s geocode.Suggestion) bool { return s.Label == label })
+		rank := slices.IndexFunc(
+			index.SuggestLocations(text, nil),
+			func(s geocode.Suggestion) bool { return s.Label == label },
+		)
 		if rank >= 0 && rank < 5 {
 			hitCount++
 		} else {

@@ -47,7 +47,8 @@ func (i *Index) SuggestLocations(text string, near *orb.Point) []Suggestion {
 	for _, m := range matches {
 		next := i.createSuggestion(m)
 		isRepeated := slices.ContainsFunc(suggestions, func(previous Suggestion) bool {
-			return previous.Label == next.Label && (previous.SecondaryLabel == next.SecondaryLabel || previous.Point == next.Point)
+			return previous.Label == next.Label &&
+				(previous.SecondaryLabel == next.SecondaryLabel || previous.Point == next.Point)
 		})
 		if !isRepeated {
 			suggestions = append(suggestions, next)

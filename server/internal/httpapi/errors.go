@@ -50,7 +50,10 @@ var publicErrors = []struct {
 func writeError(c *gin.Context, err error) {
 	if exceeded, isExceeded := errors.AsType[ratelimit.ExceededError](err); isExceeded {
 		c.Header("Retry-After", strconv.Itoa(exceeded.RetryAfterSeconds))
-		c.AbortWithStatusJSON(http.StatusTooManyRequests, api.Error{Code: api.ErrorCodeRateLimited, Message: exceeded.Error()})
+		c.AbortWithStatusJSON(
+			http.StatusTooManyRequests,
+			api.Error{Code: api.ErrorCodeRateLimited, Message: exceeded.Error()},
+		)
 		return
 	}
 	for _, public := range publicErrors {

@@ -69,7 +69,8 @@ func TestLogHoldsNoCoordinatesTextOrIDs(t *testing.T) {
 	client.SendRequest(http.MethodGet, "/geo/suggest?q=Bulevardi&lat=60.171179&lon=invalid", nil)
 
 	assert.Contains(t, logs.String(), `"route":"/search/:id"`)
-	for _, secret := range []string{"60.171", "Bulevardi", "Railway", request.ID.String(), client.Header.Get("X-Install-Id")} {
+	installID := client.Header.Get("X-Install-Id")
+	for _, secret := range []string{"60.171", "Bulevardi", "Railway", request.ID.String(), installID} {
 		assert.NotContains(t, logs.String(), secret)
 	}
 }

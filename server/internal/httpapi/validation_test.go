@@ -35,7 +35,9 @@ func TestInvalidBodyFieldIsNamedWithItsValue(t *testing.T) {
 
 func TestMalformedBodyIsRejected(t *testing.T) {
 	client := newClient(t)
-	for body, expected := range map[string]string{`{}`: "id is missing", `{"id"`: "body: ", ``: "body: ", `[]`: "body is []"} {
+	for body, expected := range map[string]string{
+		`{}`: "id is missing", `{"id"`: "body: ", ``: "body: ", `[]`: "body is []",
+	} {
 		assertInvalidRequest(t, client.SendSearch(body), expected)
 	}
 }

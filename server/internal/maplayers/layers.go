@@ -38,7 +38,11 @@ type builder struct {
 
 // BuildLayers returns the features of file that touch bounds.
 func BuildLayers(ctx context.Context, file io.ReadSeeker, bounds orb.Bound) (*geojson.FeatureCollection, error) {
-	b := &builder{bounds: bounds, collection: geojson.NewFeatureCollection(), streetLines: map[street]orb.MultiLineString{}}
+	b := &builder{
+		bounds:      bounds,
+		collection:  geojson.NewFeatureCollection(),
+		streetLines: map[street]orb.MultiLineString{},
+	}
 	options := osmfile.Options{Bounds: &bounds, IsSelected: isDrawn, VisitElement: b.addElement}
 	if _, err := osmfile.ScanElements(ctx, file, options); err != nil {
 		return nil, err

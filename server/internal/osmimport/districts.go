@@ -23,7 +23,11 @@ type districtIndex struct {
 	radiusM   float64
 }
 
-func newDistrictIndex(features []dataset.Feature, radiusM float64, isIncluded func(dataset.Feature) bool) districtIndex {
+func newDistrictIndex(
+	features []dataset.Feature,
+	radiusM float64,
+	isIncluded func(dataset.Feature) bool,
+) districtIndex {
 	index := districtIndex{grid: spatial.NewGrid(districtCellDegrees), radiusM: radiusM}
 	for _, feature := range features {
 		if feature.Type == dataset.FeatureDistrict && isIncluded(feature) {

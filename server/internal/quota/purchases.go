@@ -53,7 +53,9 @@ func (tx *transaction) claimPurchase(quota *Quota, kind Kind, storeTransactionID
 		return tx.movePurchases(existing.InstallID, quota)
 	}
 
-	if err := tx.db.Create(&purchase{uuid.NewString(), quota.InstallID, kind, storeTransactionID, tx.now}).Error; err != nil {
+	if err := tx.db.Create(
+		&purchase{uuid.NewString(), quota.InstallID, kind, storeTransactionID, tx.now},
+	).Error; err != nil {
 		return fmt.Errorf("insert purchase: %w", err)
 	}
 	if kind == KindPack {
