@@ -1,0 +1,19 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+];
+
+/** Returns Playwright's launch options for the system's Chromium. */
+export function getLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  }
+  return { executablePath };
+}

@@ -1,0 +1,19 @@
+import { createStore } from 'zustand';
+
+/** Holds the `tileSource` that installTiles returns and MapCanvas takes. */
+export function createTileStore({ installTiles, region }) {
+  return createStore((set, get) => ({
+    status: 'idle',
+    tileSource: null,
+
+    async loadTiles() {
+      if (get().status === 'loading' || get().status === 'ready') return;
+      set({ status: 'loading' });
+      try {
+        set({ tileSource: await installTiles(region.tileVersion), status: 'ready' });
+      } catch {
+        set({ status: 'failed' });
+      }
+    },
+  }));
+}
