@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { usePurchaseStore, useSearchStore } from '../appContext';
+
+/** Returns a function that searches with the current filters, and opens Results or the Paywall. */
+export function useRunSearch() {
+  const navigation = useNavigation();
+  const { runSearch } = useSearchStore();
+  const { openPaywall } = usePurchaseStore();
+
+  return async () => {
+    const { entry, isExhausted } = await runSearch();
+    if (entry) {
+      navigation.navigate('Search'); // Back leads to the filters even if the user changed tabs meanwhile.
+      navigation.navigate('Results', { entry, isFromHistory: false });
+    }
+    if (isExhausted) openPaywall();
+  };
+}

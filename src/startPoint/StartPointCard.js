@@ -1,0 +1,60 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useServices, useStartPointStore } from '../appContext';
+import StaticMap from '../map/StaticMap';
+import Card from '../ui/Card';
+import { formatDistance } from '../ui/format';
+import ListRow from '../ui/ListRow';
+import Text from '../ui/Text';
+import { colors } from '../ui/theme';
+import Touchable from '../ui/Touchable';
+import { getStartPointIcon } from './startPoint';
+
+const MAP_HEIGHT_SHARE = 0.16;
+
+function describeStartPoint({ startPoint, isLocating }, region) {
+  if (isLocating) return { icon: 'navigate', title: 'Current location', subtitle: 'Locating…' };
+  if (!startPoint) {
+    return {
+      icon: 'location',
+      title: 'Choose a start point',
+      subtitle: `Nearfoot covers ${region.name}`,
+    };
+  }
+  const accuracy = startPoint.accuracyM
+    ? `Accurate to ${formatDistance(startPoint.accuracyM)}`
+    : null;
+  return {
+    icon: getStartPointIcon(startPoint),
+    title: startPoint.label,
+    subtitle: startPoint.secondaryLabel ?? accuracy ?? 'Start point',
+  };
+}
+
+export default function StartPointCard({ onPress }) {
+  const state = useStartPointStore();
+  const description = describeStartPoint(state, useServices().region);
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_SHARE);
+
+  return (
+    <Touchable
+      aria-label={`Start point: ${description.title}, ${description.subtitle}`}
+      onPress={onPress}
+    >
+      <Card style={styles.card}>
+        <StaticMap startPoint={state.startPoint} style={{ height: mapHeight }} />
+        <View style={styles.summary}>
+          <ListRow {...description}>
+            <Text variant="smallLabel" color={colors.accent}>
+              {state.startPoint ? 'Change' : 'Choose'}
+            </Text>
+          </ListRow>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 0, overflow: 'hidden', pointerEvents: 'none' },
+  summary: { paddingHorizontal: 14 },
+});
