@@ -13,7 +13,7 @@ import { colors, radii } from '../ui/theme';
 import { formatTime } from '../ui/time';
 import Touchable from '../ui/Touchable';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'delete', label: 'Delete' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 function listFilterLabels({ openNow, minOpenMin, minRating }) {
   return [
@@ -45,26 +45,24 @@ export default function HistoryRow({ entry, onOpen, onDelete }) {
       containerStyle={styles.container}
     >
       <RectButton
-        accessible={false}
-        role="none"
+        accessible
+        testID="history-entry"
+        accessibilityRole="button"
+        accessibilityLabel={[
+          title,
+          `from ${request.startLabel}`,
+          time,
+          placeCount,
+          ...filterLabels,
+        ].join(', ')}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
         underlayColor={colors.text}
         rippleColor={colors.track}
+        onAccessibilityAction={onDelete}
         onPress={onOpen}
         style={styles.button}
       >
-        <Card
-          accessible
-          testID="history-entry"
-          role="button"
-          aria-label={[title, `from ${request.startLabel}`, time, placeCount, ...filterLabels].join(
-            ', ',
-          )}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' ? onDelete() : onOpen()
-          }
-          style={styles.card}
-        >
+        <Card style={styles.card}>
           <IconTile icon={`${category.icon}-outline`} />
           <View style={styles.details}>
             <Row canWrap isSpread style={styles.line}>

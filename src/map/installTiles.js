@@ -56,5 +56,5 @@ export async function installTiles(tileVersion) {
     await unpackArchive(new File(asset.localUri), directory);
     completionMarker.create();
   }
-  return `${directory.uri}{z}/{x}/{y}.png`;
+  return directory.uri.replace(/\/?$/, '/{z}/{x}/{y}.png');
 }

@@ -60,6 +60,6 @@ export default function SearchScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: GUTTER },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
 });

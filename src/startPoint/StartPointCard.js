@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices, useStartPointStore } from '../appContext';
 import StaticMap from '../map/StaticMap';
 import Card from '../ui/Card';
@@ -8,8 +8,6 @@ import Text from '../ui/Text';
 import { colors } from '../ui/theme';
 import Touchable from '../ui/Touchable';
 import { getStartPointIcon } from './startPoint';
-
-const MAP_HEIGHT_SHARE = 0.16;
 
 function describeStartPoint({ startPoint, isLocating }, region) {
   if (isLocating) return { icon: 'navigate', title: 'Current location', subtitle: 'Locating…' };
@@ -33,15 +31,15 @@ function describeStartPoint({ startPoint, isLocating }, region) {
 export default function StartPointCard({ onPress }) {
   const state = useStartPointStore();
   const description = describeStartPoint(state, useServices().region);
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_SHARE);
 
   return (
     <Touchable
       aria-label={`Start point: ${description.title}, ${description.subtitle}`}
       onPress={onPress}
+      style={styles.button}
     >
       <Card style={styles.card}>
-        <StaticMap startPoint={state.startPoint} style={{ height: mapHeight }} />
+        <StaticMap startPoint={state.startPoint} style={styles.map} />
         <View style={styles.summary}>
           <ListRow {...description}>
             <Text variant="smallLabel" color={colors.accent}>
@@ -55,6 +53,9 @@ export default function StartPointCard({ onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, overflow: 'hidden', pointerEvents: 'none' },
+  // The map takes the height that the screen has to spare.
+  button: { flexGrow: 1 },
+  map: { flexGrow: 1, minHeight: 92 },
+  card: { flexGrow: 1, paddingHorizontal: 0, overflow: 'hidden', pointerEvents: 'none' },
   summary: { paddingHorizontal: 14 },
 });
