@@ -33,10 +33,8 @@ func runImport(ctx context.Context, args []string, stdout, stderr io.Writer) err
 	if err != nil {
 		return fmt.Errorf("--time-zone: %w", err)
 	}
-	if parsed.ratingsPath != "" {
-		if parsed.Ratings, err = readRatings(parsed.ratingsPath); err != nil {
-			return fmt.Errorf("--ratings %q: %w", parsed.ratingsPath, err)
-		}
+	if parsed.Ratings, err = readRatings(parsed.ratingsPath); err != nil {
+		return fmt.Errorf("--ratings %q: %w", parsed.ratingsPath, err)
 	}
 	stagingDirectory, err := createStagingDirectory(parsed)
 	if err != nil {
@@ -47,6 +45,10 @@ func runImport(ctx context.Context, args []string, stdout, stderr io.Writer) err
 	data, err := buildDataset(ctx, parsed, stderr)
 	if err != nil {
 		return fmt.Errorf("--pbf %q: %w", parsed.pbfPath, err)
+	}
+	isRated := func(place dataset.Place) bool { return place.Rating != nil }
+	if parsed.ratingsPath != "" && !slices.ContainsFunc(data.Places, isRated) {
+		return fmt.Errorf("--ratings %q: no place matches a rated place_id", parsed.ratingsPath)
 	}
 	stagingPath := filepath.Join(stagingDirectory, "dataset.db")
 	if err := dataset.WriteFile(ctx, stagingPath, data); err != nil {
@@ -61,6 +63,9 @@ func runImport(ctx context.Context, args []string, stdout, stderr io.Writer) err
 }
 
 func readRatings(path string) (map[string]ratings.Rating, error) {
+	if path == "" {
+		return nil, nil
+	}
 	file, err := os.Open(path)
 	if err != nil {
 		return nil, err
@@ -72,8 +77,12 @@ func readRatings(path string) (map[string]ratings.Rating, error) {
 // createStagingDirectory returns a directory from which a rename to the output path is atomic.
 func createStagingDirectory(parsed settings) (string, error) {
 	if output, err := os.Stat(parsed.outputPath); err == nil {
-		if input, err := os.Stat(parsed.pbfPath); !output.Mode().IsRegular() || (err == nil && os.SameFile(input, output)) {
-			return "", fmt.Errorf("%q is the --pbf file or not a regular file", output.Name())
+		isOutput := func(path string) bool {
+			input, err := os.Stat(path)
+			return err == nil && os.SameFile(input, output)
+		}
+		if !output.Mode().IsRegular() || isOutput(parsed.pbfPath) || isOutput(parsed.ratingsPath) {
+			return "", fmt.Errorf("%q is the --pbf file, the --ratings file or not a regular file", output.Name())
 		}
 	}
 	return os.MkdirTemp(filepath.Dir(parsed.outputPath), ".import-")
@@ -85,14 +94,5 @@ func buildDataset(ctx context.Context, parsed settings, progressOutput io.Writer
 		return nil, err
 	}
 	defer file.Close() //nolint:errcheck // The file is only read.
-
-	data, err := osmimport.BuildDataset(ctx, file, parsed.Options)
-	if err != nil {
-		return nil, err
-	}
-	isRated := func(place dataset.Place) bool { return place.Rating != nil }
-	if parsed.ratingsPath != "" && !slices.ContainsFunc(data.Places, isRated) {
-		return nil, fmt.Errorf("no place matches a place_id of --ratings %q", parsed.ratingsPath)
-	}
-	return data, nil
+	return osmimport.BuildDataset(ctx, file, parsed.Options)
 }

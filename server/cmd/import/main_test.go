@@ -78,6 +78,8 @@ func TestFailedImportNamesCauseAndKeepsOutput(t *testing.T) {
 	extract, err := os.ReadFile(helsinkiPath)
 	require.NoError(t, err)
 	extractCopy := writeFile(t, extract)
+	ratingsPath := writeFile(t, []byte("place_id,rating,rating_count\nnode/317766538,4,1"))
+	const nodeBlocksEnd = 179215
 	overridesByCause := map[string][]string{
 		"truncated or corrupt":     {"--pbf", writeFile(t, extract[:len(extract)/2])},
 		"not an OpenStreetMap PBF": {"--pbf", writeFile(t, []byte(`<?xml version="1.0"?><osm/>`))},
@@ -88,6 +90,8 @@ func TestFailedImportNamesCauseAndKeepsOutput(t *testing.T) {
 		"unexpected argument":      {"--region-name", "Central", "Helsinki"},
 		"is not writable":          {"--output", filepath.Join(t.TempDir(), "missing", "region.db")},
 		"is the --pbf file":        {"--pbf", extractCopy, "--output", extractCopy},
+		"the --ratings file":       {"--ratings", ratingsPath, "--output", ratingsPath},
+		"but no way":               {"--pbf", writeFile(t, extract[:nodeBlocksEnd])},
 		"west < east":              {"--bbox", "25,60,24,61"},
 		"no place inside":          {"--bbox", "60.1,24.9,60.2,25"},
 		"row 2":                    {"--ratings", writeFile(t, []byte("place_id,rating,rating_count\nnode/1,9,1"))},

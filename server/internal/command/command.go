@@ -15,7 +15,8 @@ import (
 // gcPercent replaces Go's default of 100, which would double the memory that a region's data takes.
 const gcPercent = 50
 
-// Run calls execute with a context that SIGINT and SIGTERM cancel, and exits with status 1 on an error.
+// Run sets gcPercent, calls execute with a context that SIGINT and SIGTERM cancel, and exits with
+// status 1 on an error.
 func Run(name string, execute func(context.Context) error) {
 	if os.Getenv("GOGC") == "" {
 		debug.SetGCPercent(gcPercent)

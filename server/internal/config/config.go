@@ -14,7 +14,7 @@ type Config struct {
 	DatabasePath string `env:"DATABASE_PATH" envDefault:"nearfoot.db"`
 	// DatasetPath is empty for the bundled region.
 	DatasetPath string `env:"DATASET_PATH"`
-	// TrustedProxies are the addresses and CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies are the addresses and CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies []string `env:"TRUSTED_PROXIES"`
 }
 

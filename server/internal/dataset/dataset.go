@@ -63,4 +63,5 @@ type Graph struct {
 type Segment struct {
 	From, To      int32
 	IsUnderground bool
+	IsPlatform    bool
 }

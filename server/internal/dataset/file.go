@@ -48,7 +48,6 @@ func ReadFile(ctx context.Context, path string) (*Dataset, error) {
 	if err != nil {
 		return nil, err
 	}
-	pool.SetMaxOpenConns(0) // The tables are read in parallel.
 	data, err := readTables(db.WithContext(ctx))
 	if err := errors.Join(err, pool.Close()); err != nil {
 		return nil, fmt.Errorf("read dataset %q: %w; build it with `go -C server run ./cmd/import`", path, err)

@@ -5,14 +5,25 @@ import (
 	"slices"
 	"strings"
 	"unicode/utf8"
+
+	"nearfoot/server/internal/words"
 )
 
 const (
 	// minTypoQueryLength is the number of letters from which a query may contain a typo.
 	minTypoQueryLength = 5
-	// maxWordCount and maxSpacingCount bound the work of one query.
-	maxWordCount    = 12
-	maxSpacingCount = 4
+	// maxWordCount and maxTokenizationCount bound the work of one query.
+	maxWordCount         = 12
+	maxTokenizationCount = 5
+)
+
+// spellingReplacer expands the common contractions that are not prefixes, and German ae, oe and ue.
+var spellingReplacer = strings.NewReplacer(
+	" rd ", " road ", " blvd ", " boulevard ", " bd ", " boulevard ", " stn ", " station ",
+	" hbf ", " hauptbahnhof ", " bhf ", " bahnhof ",
+	" avda ", " av ", " pg ", " passeig ", " pza ", " plaza ", " ctra ", " carretera ", " calle ", " carrer ",
+	" пр т ", " проспект ", " б р ", " бульвар ", " д ", " ", " дом ", " ", " метро ", " metro ",
+	"ae", "a", "oe", "o", "ue", "u",
 )
 
 // term is a typed word with the indexed words that it can mean.
@@ -30,48 +41,52 @@ func (t *term) setQuality(word wordID, quality float32) {
 	t.qualities[word] = quality
 }
 
-// parseQuery returns the terms of text as typed, then those of each other spacing of it.
-func (v *vocabulary) parseQuery(text string) [][]*term {
-	words := splitWords(text)
-	if len(words) == 0 {
-		return nil
-	}
-	words = words[:min(len(words), maxWordCount)]
-	allowsTypo := utf8.RuneCountInString(strings.Join(words, "")) >= minTypoQueryLength
+// queryParser creates each term of a request once, because that scans the vocabulary.
+type queryParser struct {
+	*vocabulary
+	termsByWord map[string]*term
+}
 
-	var readings [][]*term
-	termsByWord := map[string]*term{}
-	for _, spacing := range v.listSpacings(words) {
-		terms := make([]*term, len(spacing))
-		for index, word := range spacing {
-			if termsByWord[word] == nil {
-				termsByWord[word] = v.createTerm(word, allowsTypo && slices.Contains(words, word))
+// parseQuery returns the terms of text as typed, then those of each other tokenization of it.
+func (p queryParser) parseQuery(text string) [][]*term {
+	typed := words.SplitText(text)
+	typed = typed[:min(len(typed), maxWordCount)]
+	allowsTypo := utf8.RuneCountInString(strings.Join(typed, "")) >= minTypoQueryLength
+
+	var termLists [][]*term
+	for _, tokenization := range p.listTokenizations(typed) {
+		terms := make([]*term, len(tokenization))
+		for index, word := range tokenization {
+			if p.termsByWord[word] == nil {
+				isNumberSuffix := utf8.RuneCountInString(word) == 1 && index > 0 && words.IsNumber(tokenization[index-1])
+				p.termsByWord[word] = p.createTerm(word, allowsTypo && slices.Contains(typed, word), !isNumberSuffix)
 			}
-			terms[index] = termsByWord[word]
+			terms[index] = p.termsByWord[word]
 		}
 		// A short term must not take the word that a longer term needs.
 		slices.SortStableFunc(terms, func(left, right *term) int { return cmp.Compare(len(right.word), len(left.word)) })
-		readings = append(readings, terms)
+		termLists = append(termLists, terms)
 	}
-	return readings
+	return slices.DeleteFunc(termLists, func(terms []*term) bool { return len(terms) == 0 })
 }
 
-// listSpacings returns words, then the variants with one space removed ("haupt strasse") or added
-// ("kmarket") that the vocabulary supports.
-func (v *vocabulary) listSpacings(words []string) [][]string {
-	spacings := [][]string{words}
-	for index := 1; index < len(words); index++ {
-		if joined := words[index-1] + words[index]; !isNumber(joined) && len(v.findByPrefix(joined)) > 0 {
-			spacings = append(spacings, slices.Replace(slices.Clone(words), index-1, index+1, joined))
+// listTokenizations returns typed, its other spelling, and the variants with one space removed
+// ("haupt strasse") or added ("kmarket") that the vocabulary supports.
+func (v *vocabulary) listTokenizations(typed []string) [][]string {
+	respelled := strings.Fields(spellingReplacer.Replace(" " + strings.Join(typed, " ") + " "))
+	variants := slices.CompactFunc([][]string{typed, respelled}, slices.Equal)
+	for index := 1; index < len(typed); index++ {
+		if joined := typed[index-1] + typed[index]; !words.IsNumber(joined) && len(v.findByPrefix(joined)) > 0 {
+			variants = append(variants, slices.Replace(slices.Clone(typed), index-1, index+1, joined))
 		}
 	}
-	for index, word := range words {
+	for index, word := range typed {
 		for offset := range word {
 			_, hasHead := v.ids[word[:offset]]
-			if _, hasTail := v.ids[word[offset:]]; hasHead && hasTail && !isNumber(word) {
-				spacings = append(spacings, slices.Replace(slices.Clone(words), index, index+1, word[:offset], word[offset:]))
+			if _, hasTail := v.ids[word[offset:]]; hasHead && hasTail && !words.IsNumber(word) {
+				variants = append(variants, slices.Replace(slices.Clone(typed), index, index+1, word[:offset], word[offset:]))
 			}
 		}
 	}
-	return spacings[:min(len(spacings), maxSpacingCount)]
+	return variants[:min(len(variants), maxTokenizationCount)]
 }

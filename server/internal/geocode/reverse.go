@@ -18,6 +18,9 @@ const (
 	reverseCellDegrees  = 0.002
 	// areaWidthPenalty makes the smaller of two nested areas win.
 	areaWidthPenalty = 0.001
+	// Each other name lowers the cost a little, so that a famous building wins over its own tower.
+	fameDiscountM    = 0.02
+	maxFameNameCount = 15
 )
 
 // reversePenaltiesM are added to the distance of a feature, so that a pin gets the most recognizable
@@ -31,7 +34,7 @@ var reversePenaltiesM = map[dataset.FeatureType]float64{
 func buildReverseGrid(features []dataset.Feature) *spatial.Grid {
 	grid := spatial.NewGrid(reverseCellDegrees)
 	for index, feature := range features {
-		if _, namesPins := reversePenaltiesM[feature.Type]; !namesPins {
+		if _, isCandidate := reversePenaltiesM[feature.Type]; !isCandidate {
 			continue
 		}
 		grid.Insert(index, feature.Point().Bound())
@@ -44,14 +47,14 @@ func buildReverseGrid(features []dataset.Feature) *spatial.Grid {
 
 // FindLabel names point. It returns false when no feature is within 200 m.
 func (i *Index) FindLabel(point orb.Point) (string, bool) {
-	label, costM := i.findCheapestLabel(point, typicalReverseCostM)
+	label, costM := i.findMinCostLabel(point, typicalReverseCostM)
 	if costM > typicalReverseCostM {
-		label, _ = i.findCheapestLabel(point, maxReverseDistanceM)
+		label, _ = i.findMinCostLabel(point, maxReverseDistanceM)
 	}
 	return label, label != ""
 }
 
-func (i *Index) findCheapestLabel(point orb.Point, radiusM float64) (label string, bestCostM float64) {
+func (i *Index) findMinCostLabel(point orb.Point, radiusM float64) (label string, bestCostM float64) {
 	bestCostM = math.Inf(1)
 	for _, featureIndex := range slices.Compact(slices.Sorted(i.grid.FindNear(point, radiusM))) {
 		feature := &i.features[featureIndex]
@@ -60,6 +63,7 @@ func (i *Index) findCheapestLabel(point orb.Point, radiusM float64) (label strin
 		if feature.IsArea {
 			costM += areaWidthPenalty * geo.BoundWidth(feature.Lines.Bound())
 		}
+		costM -= float64(min(len(feature.OtherNames), maxFameNameCount)) * fameDiscountM
 		if distanceM <= radiusM && costM < bestCostM {
 			label, bestCostM = feature.Label, costM
 		}

@@ -16,11 +16,13 @@ const (
 	// coverageBonus is for the share of a name's words that were typed.
 	coverageBonus = 0.3
 	labelBonus    = 0.02
-	notableBonus  = 0.04
-	nearnessBonus = 0.1
+	// notableBonus grows with the number of names, because famous features are translated most.
+	notableBonus    = 0.04
+	maxNotableBonus = 0.24
+	nearnessBonus   = 0.1
 	// nearnessHalfDistanceM is the distance at which half of nearnessBonus is left.
-	nearnessHalfDistanceM = 1500
-	otherSpacingPenalty   = 0.1
+	nearnessHalfDistanceM    = 1500
+	otherTokenizationPenalty = 0.1
 )
 
 var importanceBonuses = map[dataset.FeatureType]float32{
@@ -67,13 +69,14 @@ func (d document) scoreName(name []wordID, terms []*term) float32 {
 		nameQuality, nameBit := nameWords.findBestWord(t)
 		typeQuality, typeBit := typeWords.findBestWord(t)
 		contextQuality, contextBit := contextWords.findBestWord(t)
-		quality := max(nameQuality, typeQuality*typeWordWeight, contextQuality*contextWordWeight)
+		weightedTypeQuality := typeQuality * typeWordWeight
+		quality := max(nameQuality, weightedTypeQuality, contextQuality*contextWordWeight)
 		switch quality {
 		case 0:
 			return 0
 		case nameQuality:
 			nameWords.usedMask |= nameBit
-		case typeQuality * typeWordWeight:
+		case weightedTypeQuality:
 			typeWords.usedMask |= typeBit
 		default:
 			contextWords.usedMask |= contextBit
@@ -94,7 +97,7 @@ func (d document) scoreName(name []wordID, terms []*term) float32 {
 func scoreFeature(feature *dataset.Feature, near *orb.Point) float32 {
 	score := importanceBonuses[feature.Type]
 	if feature.IsNotable {
-		score += notableBonus
+		score += min(maxNotableBonus, notableBonus*float32(bits.Len(uint(1+len(feature.OtherNames)))))
 	}
 	if near != nil {
 		score += nearnessBonus / float32(1+geo.Distance(*near, feature.Point())/nearnessHalfDistanceM)

@@ -3,12 +3,12 @@ package geocode
 import (
 	"cmp"
 	"slices"
-	"strings"
 
 	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb"
 
 	"nearfoot/server/internal/dataset"
+	"nearfoot/server/internal/words"
 )
 
 const (
@@ -37,10 +37,12 @@ func (i *Index) SuggestLocations(text string, near *orb.Point) []Suggestion {
 		label, _ := i.FindLabel(point)
 		return []Suggestion{{formatCoordinates(point), joinLabels("Coordinates", label), dataset.FeatureCoordinates, point}}
 	}
-	matches := i.findMatches(text, near)
-	// A pasted address often ends in a postcode or a country that the gazetteer lacks.
-	if firstPart, _, hasComma := strings.Cut(text, ","); hasComma && len(matches) == 0 {
-		matches = i.findMatches(firstPart+getHouseNumberPart(text), near)
+	var matches []match
+	parser := queryParser{&i.vocabulary, map[string]*term{}}
+	for _, query := range append([]string{text}, listFallbackQueries(text)...) {
+		if matches = i.findMatches(parser.parseQuery(query), near); len(matches) > 0 {
+			break
+		}
 	}
 
 	suggestions := make([]Suggestion, 0, maxSuggestionCount)
@@ -60,27 +62,17 @@ func (i *Index) SuggestLocations(text string, near *orb.Point) []Suggestion {
 	return suggestions
 }
 
-// getHouseNumberPart returns " 401" for "Carrer de Mallorca, 401, Spain", and "" when the part after
-// the first comma is not a house number.
-func getHouseNumberPart(text string) string {
-	const maxHouseNumberLength = 4
-	if part := strings.TrimSpace(strings.Split(text, ",")[1]); isNumber(part) && len(part) <= maxHouseNumberLength {
-		return " " + part
-	}
-	return ""
-}
-
 // findMatches returns the best maxMatchCount matches in order.
-func (i *Index) findMatches(text string, near *orb.Point) []match {
+func (i *Index) findMatches(termLists [][]*term, near *orb.Point) []match {
 	var matches []match
-	for readingIndex, terms := range i.vocabulary.parseQuery(text) {
+	for listIndex, terms := range termLists {
 		for featureIndex := range i.findCandidates(terms).EachSet() {
 			score, nameIndex := i.documents[featureIndex].scoreText(terms)
 			if score == 0 {
 				continue
 			}
-			if readingIndex > 0 {
-				score -= otherSpacingPenalty
+			if listIndex > 0 {
+				score -= otherTokenizationPenalty
 			}
 			matches = insertMatch(matches, match{featureIndex, nameIndex, score + scoreFeature(&i.features[featureIndex], near)})
 		}
@@ -102,7 +94,7 @@ func (i *Index) findCandidates(terms []*term) *bitset.BitSet {
 	sources := []postings{i.namePostings}
 	if len(terms) > 1 {
 		sources = append(sources, i.contextPostings)
-		if slices.ContainsFunc(terms, func(t *term) bool { return isNumber(t.word) }) {
+		if slices.ContainsFunc(terms, func(t *term) bool { return words.IsNumber(t.word) }) {
 			sources = append(sources, i.addressPostings)
 		}
 	}

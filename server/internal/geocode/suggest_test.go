@@ -22,8 +22,10 @@ func TestFirstSuggestionInHelsinki(t *testing.T) {
 		"Mannerheimintie":                  {"Manerheimintie", "Mannerhiemintie", "Mannerheimvägen", "mannerheimin tie"},
 		"Bulevardi 13": {
 			"13 Bulevardi", "Bulevardi 13", "Bulevardi 13, 00120 Helsinki", "bulevardi 13 helsinki",
-			"Bulevardi, 13, Finland",
+			"Bulevardi, 13, Finland", "Bulevardi 13 B 27 Helsinki Finland", "Finland, Helsinki, Bulevardi, 13",
+			"Bulevarden 13",
 		},
+		"Bulevardi": {"Bulevardi 999"},
 	} {
 		for _, text := range texts {
 			suggestions := index.SuggestLocations(text, nil)
@@ -79,6 +81,7 @@ func TestNameIsFoundAsPeopleTypeIt(t *testing.T) {
 	for label, text := range map[string]string{
 		"Hauptstraße": "hauptstrasse", "Тверская улица": "ул тверская", "Ακρόπολης": "ΑΚΡΟΠΟΛΗΣ", "東京中央駅": "中央駅",
 		"Paral·lel": "parallel", "McDonald's": "mcdonalds", "K-Market": "kmarket", "Łódź": "lodz",
+		"Römerkreis Süd": "Roemerkreis Sued", "Passeig de Gràcia": "Pg. de Gracia", "проспект Мира": "пр-т Мира",
 	} {
 		index := geocode.NewIndex([]dataset.Feature{{Label: label}})
 		assert.Len(t, index.SuggestLocations(text, nil), 1, text)

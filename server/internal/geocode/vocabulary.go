@@ -4,6 +4,8 @@ import (
 	"maps"
 	"slices"
 	"strings"
+
+	"nearfoot/server/internal/words"
 )
 
 // The quality of a match between a typed word and an indexed word.
@@ -28,9 +30,9 @@ type vocabulary struct {
 }
 
 func (v *vocabulary) addText(text string) []wordID {
-	words := splitWords(text)
-	ids := make([]wordID, len(words))
-	for index, word := range words {
+	textWords := words.SplitText(text)
+	ids := make([]wordID, len(textWords))
+	for index, word := range textWords {
 		id, exists := v.ids[word]
 		if !exists {
 			id = wordID(len(v.runes))
@@ -55,17 +57,19 @@ func (v *vocabulary) findByPrefix(prefix string) []string {
 }
 
 // createTerm finds the indexed words that a typed word can mean.
-func (v *vocabulary) createTerm(typed string, allowsTypo bool) *term {
+func (v *vocabulary) createTerm(typed string, allowsTypo, allowsPrefix bool) *term {
 	created := &term{word: typed, qualities: make([]float32, len(v.runes))}
-	if typedRunes := []rune(typed); allowsTypo && !isNumber(typed) {
+	if typedRunes := []rune(typed); allowsTypo && !words.IsNumber(typed) {
 		for id, indexedRunes := range v.runes {
 			if quality := matchTypo(typedRunes, indexedRunes); quality > 0 {
 				created.setQuality(wordID(id), quality)
 			}
 		}
 	}
-	for _, word := range v.findByPrefix(typed) {
-		created.setQuality(v.ids[word], qualityPrefix)
+	if allowsPrefix {
+		for _, word := range v.findByPrefix(typed) {
+			created.setQuality(v.ids[word], qualityPrefix)
+		}
 	}
 	if id, exists := v.ids[typed]; exists {
 		created.setQuality(id, qualityExact)

@@ -56,12 +56,12 @@ func (c *Calendar) GetWeek(now time.Time) *Week {
 	week := &Week{now: now.In(c.location)}
 	year, month, day := week.now.Date()
 	for index := range week.days {
-		noon := time.Date(year, month, day+firstDayOffset+index, 12, 0, 0, 0, time.UTC)
-		isActual, isObserved, _ := c.holidays.IsHoliday(noon)
+		midday := time.Date(year, month, day+firstDayOffset+index, 12, 0, 0, 0, time.UTC)
+		isActual, isObserved, _ := c.holidays.IsHoliday(midday)
 		week.days[index] = calendarDay{
-			date:        date{noon.Year(), noon.Month(), noon.Day()},
-			weekday:     noon.Weekday(),
-			monthLength: cal.MonthEnd(noon).Day(),
+			date:        date{midday.Year(), midday.Month(), midday.Day()},
+			weekday:     midday.Weekday(),
+			monthLength: cal.MonthEnd(midday).Day(),
 			isHoliday:   isActual || isObserved,
 		}
 	}

@@ -39,6 +39,9 @@ func (p *parser) parseRules() ([]rule, error) {
 			separator = ""
 		}
 	}
+	if !slices.ContainsFunc(rules, func(r rule) bool { return !r.isClosed || r.selector.isEmpty() }) {
+		return nil, errors.New("the value names only the days that are closed")
+	}
 	return rules, nil
 }
 
@@ -56,7 +59,20 @@ func checkSequence(previous []rule, separator string, next rule) error {
 	if separator == "" && !next.isClosed && slices.ContainsFunc(previous, overlapsNext) {
 		return errors.New("two rules for one weekday have no separator")
 	}
+	if separator == ";" && slices.ContainsFunc(previous, next.hidesOtherHours) {
+		return errors.New("a rule replaces all of an earlier rule with other hours")
+	}
 	return nil
+}
+
+// hidesOtherHours detects "Mo-Fr 09:00-13:00; Mo-Fr 16:00-20:00", where the grammar discards the mornings.
+func (r rule) hidesOtherHours(earlier rule) bool {
+	if r.isClosed || earlier.isClosed || !r.selector.sharesWeekday(earlier.selector) {
+		return false
+	}
+	isUncovered := func(weekday weekdaySelector) bool { return !slices.Contains(r.selector.weekdays, weekday) }
+	isDisjoint := len(mergeSpans(slices.Concat(r.spans, earlier.spans))) == len(r.spans)+len(earlier.spans)
+	return isDisjoint && !slices.ContainsFunc(earlier.selector.weekdays, isUncovered)
 }
 
 func (p *parser) parseRule() (rule, error) {
@@ -72,8 +88,9 @@ func (p *parser) parseRule() (rule, error) {
 	if !isClosed && len(spans) == 0 {
 		return rule{}, newTokenError(p.peekToken(0), "a time range or off")
 	}
-	// A comment makes a rule conditional unless it follows an explicit state.
-	if (isClosed || p.acceptToken("open")) && strings.HasPrefix(p.peekToken(0), `"`) {
+	p.acceptToken("open")
+	// A comment can restrict an open rule, so only a closed rule may have one.
+	if isClosed && strings.HasPrefix(p.peekToken(0), `"`) {
 		p.readToken()
 	}
 	return rule{selector: selector, spans: spans, isClosed: isClosed}, nil
@@ -87,6 +104,9 @@ func (p *parser) parseSelector() (selector, error) {
 			return selector{}, err
 		}
 		parsed.dateRanges = append(parsed.dateRanges, dates)
+	}
+	if p.peekToken(0) == "," {
+		return selector{}, errors.New("a comma before the first weekday can mean both or either")
 	}
 	p.acceptToken(":")
 	for p.hasNextItem(startsDay) {

@@ -13,12 +13,16 @@ const (
 
 var clockPattern = regexp.MustCompile(`^([0-3]?\d|4[0-8])(?:[:.]([0-5]\d))?$`)
 
+// minAmbiguousHours is keyed by the length of a closing time. "9-2" is as likely to end at 14:00 as at
+// 02:00, whereas "09:00-02:00" ends at night.
+var minAmbiguousHours = map[int]int{len("1"): 1, len("5:00"): 5, len("07"): 7, len("07:00"): 7}
+
 // clockTime is one end of a time range.
 type clockTime struct {
 	minutes     int
 	hasMeridiem bool
-	// isSingleDigit marks a time such as the 5 of "9-5", which can be on a 12-hour clock.
-	isSingleDigit bool
+	// minAmbiguousMinutes is the closing time from which this spelling can mean the afternoon.
+	minAmbiguousMinutes int
 }
 
 func (p *parser) parseSpans() ([]span, error) {
@@ -65,12 +69,12 @@ func (p *parser) parseSpan() (span, error) {
 	return parsed, nil
 }
 
-// isAmbiguousRange detects "9-5", "5-10pm" and "12am-11pm", where 12am usually means noon.
+// isAmbiguousRange detects "9-5", "10:00-08:00", "5-10pm" and "12am-11pm", where 12am usually means noon.
 func isAmbiguousRange(start, end clockTime) bool {
 	if start.hasMeridiem || end.hasMeridiem {
 		return start.hasMeridiem != end.hasMeridiem || start.minutes == 0
 	}
-	return end.isSingleDigit && end.minutes <= start.minutes && start.minutes <= noon
+	return end.minutes >= end.minAmbiguousMinutes && end.minutes < start.minutes && start.minutes <= noon
 }
 
 func (p *parser) parseClockTime() (clockTime, error) {
@@ -82,7 +86,7 @@ func (p *parser) parseClockTime() (clockTime, error) {
 	minutes := parseNumber(match[1], 0, maxHour)*minutesPerHour + parseNumber(match[2], 0, minutesPerHour)
 	meridiem := p.peekToken(0)
 	if !p.acceptToken("am", "pm") {
-		return clockTime{minutes: minutes, isSingleDigit: len(token) == 1}, nil
+		return clockTime{minutes: minutes, minAmbiguousMinutes: minAmbiguousHours[len(token)] * minutesPerHour}, nil
 	}
 	if minutes >= noon+minutesPerHour {
 		return clockTime{}, newTokenError(token, "an hour up to 12 before "+meridiem)

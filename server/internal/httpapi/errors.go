@@ -16,7 +16,7 @@ import (
 	"nearfoot/server/internal/search"
 )
 
-// statusClientClosedRequest appears only in the log, because the client is gone.
+// statusClientClosedRequest appears only in the log, because the client disconnected.
 const statusClientClosedRequest = 499
 
 var (

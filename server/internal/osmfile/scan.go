@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"runtime"
+	"sync/atomic"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
@@ -34,10 +35,11 @@ type Options struct {
 
 type scan struct {
 	Options
-	nodes         nodeTable
-	multipolygons []*osm.Relation
-	isMemberWay   map[osm.WayID]bool
-	memberLines   map[osm.WayID]orb.MultiLineString
+	nodes                   nodeTable
+	multipolygons           []*osm.Relation
+	isMemberWay             map[osm.WayID]bool
+	memberLines             map[osm.WayID]orb.MultiLineString
+	hasUntaggedNode, hasWay atomic.Bool
 }
 
 // ScanElements visits the selected elements of file. It returns the header's bounding box, or nil.
@@ -56,6 +58,10 @@ func ScanElements(ctx context.Context, file io.ReadSeeker, options Options) (*or
 		if elementType == osm.TypeNode {
 			s.nodes.sortByID()
 		}
+	}
+	// The format has no end marker, so a file that ends between two blocks decodes without an error.
+	if s.hasUntaggedNode.Load() && !s.hasWay.Load() {
+		return nil, errors.New("PBF file is truncated: it has the nodes of ways, but no way")
 	}
 	for _, relation := range s.multipolygons {
 		s.visitMultipolygon(relation)
@@ -78,7 +84,7 @@ func (s *scan) runPass(ctx context.Context, file io.ReadSeeker, elementType osm.
 	scanner.SkipWays = elementType != osm.TypeWay
 	scanner.SkipRelations = elementType != osm.TypeRelation
 	scanner.FilterNode = s.filterNode
-	scanner.FilterWay = func(way *osm.Way) bool { return s.isMemberWay[way.ID] || s.IsSelected(Tags(way.Tags)) }
+	scanner.FilterWay = s.filterWay
 
 	header, err := scanner.Header()
 	if err != nil {
@@ -112,10 +118,18 @@ func (s *scan) readRelation(relation *osm.Relation) {
 
 // filterNode runs on the decoder's goroutines. It leaves tags only on the selected nodes.
 func (s *scan) filterNode(node *osm.Node) bool {
+	if len(node.Tags) == 0 && !s.hasUntaggedNode.Load() {
+		s.hasUntaggedNode.Store(true)
+	}
 	if len(node.Tags) > 0 && !s.IsSelected(Tags(node.Tags)) {
 		node.Tags = nil
 	}
 	return s.Bounds == nil || s.Bounds.Contains(node.Point())
+}
+
+func (s *scan) filterWay(way *osm.Way) bool {
+	s.hasWay.Store(true)
+	return s.isMemberWay[way.ID] || s.IsSelected(Tags(way.Tags))
 }
 
 func (s *scan) readNode(node *osm.Node) {

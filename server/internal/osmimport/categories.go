@@ -57,6 +57,9 @@ func classifyPlace(tags osmfile.Tags) (category dataset.Category, subcategory st
 			return categoriesByTag[key][value], value
 		}
 	}
+	if isBankATM(tags) {
+		return dataset.CategoryATM, "atm"
+	}
 	switch shop := getFirstValue(tags, "shop"); {
 	case slices.Contains(inactiveShops, shop):
 		return "", ""
@@ -65,6 +68,10 @@ func classifyPlace(tags osmfile.Tags) (category dataset.Category, subcategory st
 	default:
 		return dataset.CategoryShop, shop
 	}
+}
+
+func isBankATM(tags osmfile.Tags) bool {
+	return tags.HasValue("amenity", "bank") && tags.HasValue("atm", "yes")
 }
 
 func isDisused(tags osmfile.Tags) bool {

@@ -52,10 +52,10 @@ func (i districtIndex) findLabel(point orb.Point) string {
 // assignDistricts sets the District of each feature and adds the nearest town to its Keywords.
 func assignDistricts(features []dataset.Feature) {
 	districts := newDistrictIndex(features, districtRadiusM, func(district dataset.Feature) bool {
-		return district.TypeLabel != "City"
+		return district.TypeLabel != cityLabel
 	})
 	towns := newDistrictIndex(features, townRadiusM, func(district dataset.Feature) bool {
-		return district.TypeLabel == "City" || district.TypeLabel == "Town"
+		return district.TypeLabel == cityLabel || district.TypeLabel == townLabel
 	})
 	for index := range features {
 		feature := &features[index]

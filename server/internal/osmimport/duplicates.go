@@ -34,8 +34,8 @@ func (f *duplicateFinder[Item]) addItem(item Item, bound orb.Bound, keys ...stri
 func (f *duplicateFinder[Item]) listGroups() [][]Item {
 	sets := unionfind.New(len(f.items))
 	for _, indexes := range f.indexesByKey {
-		for position, left := range indexes {
-			for _, right := range indexes[position+1:] {
+		for leftIndex, left := range indexes {
+			for _, right := range indexes[leftIndex+1:] {
 				if f.bounds[left].Intersects(f.bounds[right]) {
 					sets.Merge(left, right)
 				}

@@ -7,6 +7,11 @@ import (
 	"nearfoot/server/internal/osmfile"
 )
 
+const (
+	cityLabel = "City"
+	townLabel = "Town"
+)
+
 // featureRules are in order of precedence. A rule with no values matches every value of its key, and
 // a rule with no label is labelled by that value.
 var featureRules = []struct {
@@ -17,12 +22,15 @@ var featureRules = []struct {
 	{dataset.FeatureMetro, "Metro station", "station", []string{"subway"}},
 	{dataset.FeatureStation, "Train station", "railway", []string{"station", "halt"}},
 	{dataset.FeatureStation, "Train station", "building", []string{"train_station"}},
+	{dataset.FeatureLandmark, "Airport", "aeroway", []string{"aerodrome", "terminal"}},
 	{dataset.FeatureStop, "", "amenity", []string{"bus_station", "ferry_terminal"}},
 	{dataset.FeatureStop, "", "railway", []string{"tram_stop"}},
 	{dataset.FeatureStop, "", "highway", []string{"bus_stop"}},
 	{dataset.FeatureSquare, "", "place", []string{"square"}},
 	{dataset.FeatureDistrict, "District", "place", []string{"borough", "suburb", "quarter", "neighbourhood"}},
-	{dataset.FeatureDistrict, "", "place", []string{"city", "town", "village", "hamlet"}},
+	{dataset.FeatureDistrict, cityLabel, "place", []string{"city"}},
+	{dataset.FeatureDistrict, townLabel, "place", []string{"town"}},
+	{dataset.FeatureDistrict, "", "place", []string{"village", "hamlet"}},
 	{dataset.FeaturePark, "", "leisure", []string{"park", "garden", "nature_reserve"}},
 	{dataset.FeaturePark, "", "natural", []string{"beach"}},
 	{dataset.FeaturePark, "", "landuse", []string{"cemetery"}},

@@ -18,6 +18,9 @@ import (
 // lineToleranceDegrees simplifies the stored lines by about 2 m.
 const lineToleranceDegrees = 0.00002
 
+// maxAddressNameCount limits how many names of its street an address repeats.
+const maxAddressNameCount = 3
+
 // mergeDistancesM is the widest gap between two elements of one name that are the same feature.
 var mergeDistancesM = map[dataset.FeatureType]float64{
 	dataset.FeatureStation: 600, dataset.FeatureMetro: 600, dataset.FeatureStop: 400, dataset.FeatureStreet: 600,
@@ -33,8 +36,8 @@ type gazetteerBuilder struct {
 
 // addressPoint is all that is kept of an element with an address, because a city has so many.
 type addressPoint struct {
-	label, keywords string
-	center          orb.Point
+	label, street, keywords string
+	center                  orb.Point
 }
 
 func newGazetteerBuilder(countryCode string) *gazetteerBuilder {
@@ -51,7 +54,12 @@ func (b *gazetteerBuilder) addElement(element osmfile.Element) {
 	}
 	if hasAddress(element.Tags) {
 		label := formatAddress(element.Tags, b.countryCode)
-		address := addressPoint{label, getKeywords(element.Tags), findCenter(element.Lines, element.IsClosed)}
+		address := addressPoint{
+			label,
+			getStreet(element.Tags),
+			getKeywords(element.Tags),
+			findCenter(element.Lines, element.IsClosed),
+		}
 		b.addresses.addItem(address, padBound(dataset.FeatureAddress), strings.ToLower(label))
 	}
 	if featureType, _ := classifyFeature(element.Tags); featureType != "" {
@@ -69,7 +77,7 @@ func listMergeKeys(featureType dataset.FeatureType, tags osmfile.Tags) []string 
 	default:
 	}
 	for index, name := range keys {
-		keys[index] = string(featureType) + "/" + strings.ToLower(name)
+		keys[index] = string(featureType) + "/" + foldName(name)
 	}
 	return keys
 }
@@ -78,11 +86,22 @@ func listMergeKeys(featureType dataset.FeatureType, tags osmfile.Tags) []string 
 func (b *gazetteerBuilder) buildFeatures(bounds orb.Bound) []dataset.Feature {
 	namedGroups, addressGroups := b.named.listGroups(), b.addresses.listGroups()
 	features := make([]dataset.Feature, 0, len(namedGroups)+len(addressGroups))
+	var stationBuildings []dataset.Feature
+	namesByStreet := map[string][]string{}
 	for _, group := range namedGroups {
-		features = append(features, b.createNamedFeature(group))
+		feature := b.createNamedFeature(group)
+		if feature.Type == dataset.FeatureStation && !elementGroup(group).mergeTags().IsSet("railway") {
+			stationBuildings = append(stationBuildings, feature)
+			continue
+		}
+		if feature.Type == dataset.FeatureStreet && len(feature.OtherNames) > 0 {
+			namesByStreet[getLocalName(group[0].Tags)] = listFeatureNames(feature)
+		}
+		features = append(features, feature)
 	}
+	features = mergeStationBuildings(features, stationBuildings)
 	for _, group := range addressGroups {
-		features = append(features, createAddressFeature(group))
+		features = append(features, createAddressFeature(group, namesByStreet[group[0].street]))
 	}
 	assignDistricts(features)
 	return slices.DeleteFunc(features, func(feature dataset.Feature) bool { return !bounds.Contains(feature.Point()) })
@@ -121,16 +140,23 @@ func (b *gazetteerBuilder) createNamedFeature(group elementGroup) dataset.Featur
 	return feature
 }
 
-func createAddressFeature(group []addressPoint) dataset.Feature {
+func createAddressFeature(group []addressPoint, streetNames []string) dataset.Feature {
+	var otherNames []string
+	for _, name := range streetNames[:min(len(streetNames), maxAddressNameCount)] {
+		if name != group[0].street {
+			otherNames = append(otherNames, strings.Replace(group[0].label, group[0].street, name, 1))
+		}
+	}
 	mostComplete := slices.MaxFunc(group, func(left, right addressPoint) int {
 		return cmp.Compare(len(left.keywords), len(right.keywords))
 	})
 	return dataset.Feature{
-		Position:  dataset.NewPosition(group[0].center),
-		Type:      dataset.FeatureAddress,
-		TypeLabel: "Address",
-		Label:     group[0].label,
-		Keywords:  mostComplete.keywords,
+		Position:   dataset.NewPosition(group[0].center),
+		Type:       dataset.FeatureAddress,
+		TypeLabel:  "Address",
+		Label:      group[0].label,
+		OtherNames: otherNames,
+		Keywords:   mostComplete.keywords,
 	}
 }
 

@@ -50,8 +50,8 @@ func isWalkable(tags osmfile.Tags) bool {
 func isBarrier(tags osmfile.Tags) bool {
 	access := getFootAccess(tags)
 	isLocked := tags.HasValue("locked", "yes") && !tags.HasValue("foot", permittedAccess...)
-	isSolid := access == "" && tags.HasValue("barrier", "wall", "fence", "yes")
-	return isLocked || isSolid || slices.Contains(deniedAccess, access)
+	isImpassable := access == "" && tags.HasValue("barrier", "wall", "fence", "yes")
+	return isLocked || isImpassable || slices.Contains(deniedAccess, access)
 }
 
 type graphBuilder struct {
@@ -72,14 +72,17 @@ func (b *graphBuilder) addElement(element osmfile.Element) {
 	if element.Type != osm.TypeWay || !isWalkable(element.Tags) {
 		return
 	}
-	isUnderground := element.Tags.IsUnderground()
+	isUnderground, isPlatform := element.Tags.IsUnderground(), element.Tags.HasValue("railway", "platform")
 	for lineIndex, line := range element.Lines {
 		nodeIDs := element.NodeIDs[lineIndex]
 		from := b.addVertex(nodeIDs[0], line[0])
 		for index := 1; index < len(line); index++ {
 			to := b.addVertex(nodeIDs[index], line[index])
-			b.graph.Segments = append(b.graph.Segments, dataset.Segment{From: from, To: to, IsUnderground: isUnderground})
-			from = b.addVertex(nodeIDs[index], line[index])
+			b.graph.Segments = append(
+				b.graph.Segments,
+				dataset.Segment{From: from, To: to, IsUnderground: isUnderground, IsPlatform: isPlatform},
+			)
+			from = b.addVertex(nodeIDs[index], line[index]) // This differs from `to` at a barrier.
 		}
 	}
 }

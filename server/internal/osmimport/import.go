@@ -60,11 +60,10 @@ func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*da
 		return nil, err
 	}
 
-	var places []dataset.Place
-	var placePoints orb.MultiPoint
-	for _, group := range placeFinder.listGroups() {
-		place := createPlace(group, options.CountryCode, options.Ratings)
-		places, placePoints = append(places, place), append(placePoints, place.Point())
+	places := buildPlaces(placeFinder, options)
+	placePoints := make(orb.MultiPoint, len(places))
+	for index, place := range places {
+		placePoints[index] = place.Point()
 	}
 	bounds := *cmp.Or(options.Bounds, headerBounds, new(placePoints.Bound()))
 	places = slices.DeleteFunc(places, func(place dataset.Place) bool { return !bounds.Contains(place.Point()) })

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"nearfoot/server/internal/osmfile"
+	"nearfoot/server/internal/words"
 )
 
 // nameKeyPattern accepts language suffixes (name:sv, name:zh-Hant) but not name:etymology or name:left.
@@ -16,21 +17,28 @@ func getLocalName(tags osmfile.Tags) string {
 	return cmp.Or(tags.Get("name"), tags.Get("brand"))
 }
 
-// listNames returns each distinct name in tags. The first is the label: name:en, else name.
+// foldName makes names equal that differ only in case, accents, spaces or punctuation.
+func foldName(name string) string {
+	return strings.Join(words.SplitText(name), "")
+}
+
+// listNames returns the distinct names in tags: the label (name:en, else name), the translations, the rest.
 func listNames(tags osmfile.Tags) []string {
-	var names []string
-	addName := func(name string) {
-		if name != "" && !slices.Contains(names, name) {
-			names = append(names, name)
+	translations, alternatives := []string{tags.Get("name:en"), getLocalName(tags)}, []string{}
+	for _, tag := range tags {
+		switch {
+		case !strings.Contains(tag.Key, "name") || tag.Value == translations[1] || !nameKeyPattern.MatchString(tag.Key):
+			continue
+		case strings.HasPrefix(tag.Key, "name"):
+			translations = append(translations, strings.Split(tag.Value, ";")...)
+		default:
+			alternatives = append(alternatives, strings.Split(tag.Value, ";")...)
 		}
 	}
-	addName(tags.Get("name:en"))
-	addName(getLocalName(tags))
-	for _, tag := range tags {
-		if strings.Contains(tag.Key, "name") && nameKeyPattern.MatchString(tag.Key) {
-			for name := range strings.SplitSeq(tag.Value, ";") {
-				addName(strings.TrimSpace(name))
-			}
+	var names []string
+	for _, name := range append(translations, alternatives...) {
+		if name = strings.TrimSpace(name); name != "" && !slices.Contains(names, name) {
+			names = append(names, name)
 		}
 	}
 	return names

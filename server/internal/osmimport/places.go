@@ -2,7 +2,7 @@ package osmimport
 
 import (
 	"cmp"
-	"strings"
+	"slices"
 
 	"github.com/paulmach/orb/geo"
 	"github.com/paulmach/osm"
@@ -18,6 +18,9 @@ const (
 	areaPaddingM = 15
 )
 
+// bankATMRadiusM is the distance within which a mapped ATM is the one that a bank with atm=yes means.
+const bankATMRadiusM = 30
+
 func addPlaceElement(finder *duplicateFinder[osmfile.Element], element osmfile.Element) {
 	category, subcategory := classifyPlace(element.Tags)
 	if category == "" {
@@ -27,12 +30,32 @@ func addPlaceElement(finder *duplicateFinder[osmfile.Element], element osmfile.E
 	if element.Type == osm.TypeNode {
 		paddingM = nodePaddingM
 	}
-	key := string(category) + "/" + strings.ToLower(cmp.Or(getPlaceName(element.Tags), subcategory))
+	key := string(category) + "/" + foldName(cmp.Or(getPlaceName(element.Tags), subcategory))
 	finder.addItem(element, geo.BoundPad(element.Lines.Bound(), paddingM), key)
 }
 
 func getPlaceName(tags osmfile.Tags) string {
 	return cmp.Or(tags.Get("name"), tags.Get("brand"), tags.Get("operator"))
+}
+
+func buildPlaces(finder *duplicateFinder[osmfile.Element], options Options) []dataset.Place {
+	var places, atms, banks []dataset.Place
+	for _, group := range finder.listGroups() {
+		switch place := createPlace(group, options.CountryCode, options.Ratings); {
+		case isBankATM(group[0].Tags):
+			place.OpeningHours = group[0].Tags.Get("opening_hours:atm") // The bank's own hours do not apply.
+			banks = append(banks, place)
+		case place.Category == dataset.CategoryATM:
+			atms = append(atms, place)
+		default:
+			places = append(places, place)
+		}
+	}
+	banks = slices.DeleteFunc(banks, func(bank dataset.Place) bool {
+		surroundings := geo.NewBoundAroundPoint(bank.Point(), bankATMRadiusM)
+		return slices.ContainsFunc(atms, func(atm dataset.Place) bool { return surroundings.Contains(atm.Point()) })
+	})
+	return slices.Concat(places, atms, banks)
 }
 
 // createPlace takes its ID and position from the first element, which is the node if there is one.

@@ -112,3 +112,26 @@ func TestBoundsDefaultToExtentOfPlaces(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, data.Places[0].Point().Bound().Extend(data.Places[1].Point()), data.Region.Bounds)
 }
+
+func TestNamesThatDifferInAccentsMerge(t *testing.T) {
+	extract := &testkit.Extract{}
+	extract.AddNode(0, 0, "amenity=cafe|name=Bracafé")
+	extract.AddNode(1, 0, "amenity=cafe|name=Bracafè!")
+
+	assert.Len(t, extract.BuildDataset(t).Places, 1)
+}
+
+func TestBankWithATMIsListedWithoutItsOwnHours(t *testing.T) {
+	place := importPlace(t, "amenity=bank|atm=yes|opening_hours=09:00-14:00")
+
+	assert.Equal(t, dataset.CategoryATM, place.Category)
+	assert.Empty(t, place.OpeningHours)
+}
+
+func TestBankBesideMappedATMIsAbsent(t *testing.T) {
+	extract := &testkit.Extract{}
+	extract.AddNode(0, 0, "amenity=bank|atm=yes|name=Bank")
+	extract.AddNode(20, 0, "amenity=atm")
+
+	assert.Len(t, extract.BuildDataset(t).Places, 1)
+}

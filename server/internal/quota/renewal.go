@@ -26,13 +26,13 @@ func (renewalDueError) Error() string {
 }
 
 func (tx *transaction) renewSubscription(quota *Quota) error {
-	answer, isAnswered := tx.renewals[quota.InstallID]
+	status, isVerified := tx.renewals[quota.InstallID]
 	switch {
-	case !isAnswered:
+	case !isVerified:
 		return tx.createRenewalDueError(quota.InstallID)
-	case answer == renewalUnknown:
+	case status == renewalUnknown:
 		return nil
-	case answer == renewalActive:
+	case status == renewalActive:
 		quota.startPeriod(*quota.SubscribedAt, tx.now)
 	default:
 		quota.SubActive, quota.MonthlyLeft = false, 0
@@ -54,14 +54,14 @@ func (tx *transaction) createRenewalDueError(installID string) error {
 
 // verifyRenewal reports a lapse only when the store confirms it for every subscription of the install.
 func (s *Service) verifyRenewal(ctx context.Context, storeTransactionIDs []string) renewal {
-	answer := renewalLapsed
+	status := renewalLapsed
 	for _, storeTransactionID := range storeTransactionIDs {
 		verification, err := s.verifyPurchase(ctx, storeTransactionID)
 		if err != nil {
-			answer = renewalUnknown
+			status = renewalUnknown
 		} else if verification.IsActive {
 			return renewalActive
 		}
 	}
-	return answer
+	return status
 }

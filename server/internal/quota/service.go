@@ -50,6 +50,7 @@ func OpenService(ctx context.Context, path string, options Options) (*Service, e
 	if err != nil {
 		return nil, err
 	}
+	pool.SetMaxOpenConns(1) // SQLite has one writer.
 	provider, err := goose.NewProvider(goose.DialectSQLite3, pool, migrations.Files)
 	if err == nil {
 		_, err = provider.Up(ctx)

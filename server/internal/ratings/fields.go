@@ -39,9 +39,10 @@ func parseCount(field string) (*int, error) {
 	if field == "" {
 		return nil, nil
 	}
-	count, err := strconv.Atoi(nonDigitPattern.ReplaceAllString(countPattern.ReplaceAllString(field, "$1"), ""))
-	if err != nil || !countPattern.MatchString(field) {
-		return nil, fmt.Errorf("rating_count is %q, expected a whole number", field)
+	if groups := countPattern.FindStringSubmatch(field); groups != nil {
+		if count, err := strconv.Atoi(nonDigitPattern.ReplaceAllString(groups[1], "")); err == nil {
+			return &count, nil
+		}
 	}
-	return &count, nil
+	return nil, fmt.Errorf("rating_count is %q, expected a whole number", field)
 }

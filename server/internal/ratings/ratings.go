@@ -46,7 +46,7 @@ func ReadCSV(file io.Reader) (map[string]Rating, error) {
 	return nil, errors.New("no header row has place_id, rating and rating_count separated by commas, semicolons or tabs")
 }
 
-// findHeader reads up to the header row, past any title rows.
+// findHeader reads up to the header row, past any title rows, which need not be valid CSV.
 func findHeader(reader *csv.Reader) (header, bool) {
 	for {
 		names, err := reader.Read()

@@ -125,7 +125,7 @@ func (d *Destinations) expandVertex(tree *pathTree, current step) {
 	}
 }
 
-// followEdge relaxes leg and the bends after it. Only the next junction or destination enters the queue.
+// followEdge relaxes leg and the degree-2 vertices after it. Only a junction or destination is queued.
 func (d *Destinations) followEdge(tree *pathTree, source int32, leg edge) {
 	distanceM := tree.labels[source].distanceM + leg.lengthM
 	for tree.relaxVertex(leg.target, source, distanceM) {
@@ -134,11 +134,11 @@ func (d *Destinations) followEdge(tree *pathTree, source int32, leg edge) {
 			tree.queue.pushStep(step{distanceM, leg.target, noIndex})
 			return
 		}
-		onward := edges[0]
-		if onward.target == source {
-			onward = edges[1]
+		nextEdge := edges[0]
+		if nextEdge.target == source {
+			nextEdge = edges[1]
 		}
-		source, leg, distanceM = leg.target, onward, distanceM+onward.lengthM
+		source, leg, distanceM = leg.target, nextEdge, distanceM+nextEdge.lengthM
 	}
 }
 

@@ -5,6 +5,7 @@ import (
 	"runtime"
 	"slices"
 
+	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb/geo"
 
 	"nearfoot/server/internal/dataset"
@@ -21,8 +22,9 @@ type Network struct {
 	edgeOffsets []int32
 	edges       []edge
 	// snapGrid holds the segments that a point can snap to.
-	snapGrid  *spatial.Grid
-	idleTrees chan *pathTree
+	snapGrid       *spatial.Grid
+	isMinorSegment bitset.BitSet
+	idleTrees      chan *pathTree
 }
 
 type edge struct {
@@ -41,7 +43,7 @@ func NewNetwork(graph dataset.Graph) *Network {
 		lengthsM[index] = float32(geo.Distance(graph.Vertices[segment.From], graph.Vertices[segment.To]))
 	}
 	network.indexEdges(lengthsM)
-	network.snapGrid = buildSnapGrid(graph, lengthsM)
+	network.indexSnapSegments(lengthsM)
 	for range cap(network.idleTrees) {
 		network.idleTrees <- newPathTree(len(graph.Vertices))
 	}

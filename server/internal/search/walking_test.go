@@ -119,6 +119,15 @@ func TestStartBesideDisconnectedPathSnapsToStreet(t *testing.T) {
 	assert.Equal(t, []int{120}, listDistances(t, extract))
 }
 
+func TestStartOnLongDisconnectedPlatformSnapsToStreet(t *testing.T) {
+	extract := &testkit.Extract{}
+	extract.AddNode(100, 20, cafeTags)
+	addEastWestWay(extract, "railway=platform", 0)
+	addEastWestWay(extract, streetTags, 20)
+
+	assert.Equal(t, []int{120}, listDistances(t, extract))
+}
+
 func TestStartAndCafeBesideOneSegmentAreConnectedDirectly(t *testing.T) {
 	extract := &testkit.Extract{}
 	extract.AddNode(60, 0, cafeTags)

@@ -12,7 +12,7 @@ import (
 )
 
 // Open connects to the file at path with the driver parameters in query. The caller closes the
-// returned pool. It has one connection, because SQLite has one writer.
+// returned pool.
 func Open(path, query string) (*gorm.DB, *sql.DB, error) {
 	db, err := gorm.Open(sqlite.Open("file:"+url.PathEscape(path)+"?"+query), &gorm.Config{
 		Logger:                 logger.Discard, // GORM's logger prints bound values.
@@ -26,6 +26,5 @@ func Open(path, query string) (*gorm.DB, *sql.DB, error) {
 	if err != nil {
 		return nil, nil, fmt.Errorf("get connection pool of %q: %w", path, err)
 	}
-	pool.SetMaxOpenConns(1)
 	return db, pool, nil
 }

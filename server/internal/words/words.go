@@ -1,4 +1,5 @@
-package geocode
+// Package words reduces names to the words by which they are compared.
+package words
 
 import (
 	"strings"
@@ -34,8 +35,8 @@ func classifyRune(r rune) runeClass {
 	return classLetter
 }
 
-// splitWords returns the words of text without case, accents or punctuation. "13a" is two words.
-func splitWords(text string) []string {
+// SplitText returns the words of text without case, accents or punctuation. "13a" is two words.
+func SplitText(text string) []string {
 	var spaced strings.Builder
 	previousClass := classSeparator
 	for _, r := range letterReplacer.Replace(strings.ToLower(norm.NFKD.String(text))) {
@@ -54,6 +55,7 @@ func splitWords(text string) []string {
 	return strings.Fields(spaced.String())
 }
 
-func isNumber(word string) bool {
+// IsNumber reports whether word starts with a digit.
+func IsNumber(word string) bool {
 	return strings.IndexFunc(word, unicode.IsDigit) == 0
 }
