@@ -2,8 +2,11 @@ const { withAndroidManifest } = require('expo/config-plugins');
 
 // `expo export` and native release builds set NODE_ENV to production when they bundle.
 function checkApiUrl() {
-  const { NODE_ENV, EXPO_PUBLIC_API_URL: apiUrl = '' } = process.env;
-  if (NODE_ENV === 'production' && !(apiUrl.startsWith('https://') && URL.canParse(apiUrl))) {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (
+    process.env.NODE_ENV === 'production' &&
+    !(apiUrl.startsWith('https://') && URL.canParse(apiUrl))
+  ) {
     throw new Error(
       `EXPO_PUBLIC_API_URL is "${apiUrl}"; a production build needs the server's https:// URL`,
     );

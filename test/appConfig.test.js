@@ -1,17 +1,17 @@
 import createConfig from '../app.config';
 
-const originalEnvironment = process.env;
+const TEST_ENVIRONMENT = { NODE_ENV: 'test', EXPO_PUBLIC_API_URL: '', ANDROID_MAPS_API_KEY: '' };
 
 function loadConfig(environment) {
-  process.env = environment;
+  Object.assign(process.env, TEST_ENVIRONMENT, environment);
   return createConfig({ config: { plugins: [] } });
 }
 
 afterEach(() => {
-  process.env = originalEnvironment;
+  Object.assign(process.env, TEST_ENVIRONMENT);
 });
 
-test.each([undefined, 'http://api.example.com', 'https://'])(
+test.each(['', 'http://api.example.com', 'https://'])(
   'a production build rejects the API URL %s',
   (apiUrl) => {
     expect(() => loadConfig({ NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl })).toThrow(

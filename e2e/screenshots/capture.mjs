@@ -2,9 +2,17 @@ import { test as appTest, WEDNESDAY_EVENING } from '../fixtures.mjs';
 
 const ANIMATION_DELAY_MS = 900;
 
-/** Runs in the page. A browser has no font scale, so this multiplies the size of all text. */
+/** Runs in the page. A browser has no font scale, so this applies one to text and its columns. */
 function scaleText(scale) {
-  for (const { style, dataset } of document.querySelectorAll('[style*="Inter_"]')) {
+  for (const { style, dataset } of document.querySelectorAll('[style*="flex"]')) {
+    if (!style.flexBasis.endsWith('px')) continue;
+    dataset.basis ??= parseFloat(style.flexBasis);
+    style.flexBasis = `${dataset.basis * scale}px`;
+  }
+  const fixedSizeText = '[role=tab] *, [data-testid=map] *';
+  for (const { style, dataset } of document.querySelectorAll(
+    `[style*="Inter_"]:not(${fixedSizeText})`,
+  )) {
     if (dataset.scaledSize === style.fontSize) continue;
     style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
     style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;

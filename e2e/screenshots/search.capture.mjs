@@ -39,7 +39,7 @@ test('errors', async ({ app, page, captureScreen }) => {
   await captureScreen('search-no-map-no-balance');
   await app.openTab('Account');
   await captureScreen('account-no-balance');
-  await page.route(/Inter_700Bold\.ttf/, (route) => route.abort());
+  await page.route(/Inter_800ExtraBold\.ttf/, (route) => route.abort());
   await page.reload();
   await app.getButton('Restart').waitFor();
   await page.addStyleTag({ content: '#error-toast, #error-overlay { display: none }' });

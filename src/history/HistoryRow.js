@@ -12,6 +12,7 @@ import Text from '../ui/Text';
 import { colors, radii } from '../ui/theme';
 import { formatTime } from '../ui/time';
 import Touchable from '../ui/Touchable';
+import { useTextColumnStyle } from '../ui/useTextColumnStyle';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -30,6 +31,7 @@ export default function HistoryRow({ entry, onOpen, onDelete }) {
   const time = formatTime(entry.fetchedAt, entry.timeZone);
   const placeCount = results.length > 0 ? formatCount(results.length, 'place') : 'No places';
   const filterLabels = listFilterLabels(request);
+  const startLabelStyle = useTextColumnStyle(120);
 
   const renderDeleteAction = () => (
     <Touchable aria-hidden testID="delete-entry" onPress={onDelete} style={styles.deleteAction}>
@@ -70,7 +72,7 @@ export default function HistoryRow({ entry, onOpen, onDelete }) {
               <Text variant="caption">{time}</Text>
             </Row>
             <Row canWrap style={styles.line}>
-              <Text variant="caption" numberOfLines={2} style={styles.startLabel}>
+              <Text variant="caption" numberOfLines={2} style={startLabelStyle}>
                 {request.startLabel}
               </Text>
               <Text variant="caption" color={colors.text}>
@@ -97,7 +99,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12, paddingVertical: 13, backgroundColor: 'transparent' },
   details: { flex: 1, gap: 1 },
   line: { alignItems: 'baseline', rowGap: 0 },
-  startLabel: { flexGrow: 1, flexBasis: 120 },
   filters: { marginTop: 6 },
   deleteAction: {
     alignItems: 'center',

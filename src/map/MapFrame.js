@@ -33,7 +33,7 @@ export default function MapFrame({ renderCanvas, style, children }) {
         </>
       )}
       {status === 'ready' && children}
-      <Text variant="attribution" maxFontSizeMultiplier={1.3} style={styles.attribution}>
+      <Text variant="attribution" maxFontSizeMultiplier={1} style={styles.attribution}>
         © OpenStreetMap contributors
       </Text>
     </View>

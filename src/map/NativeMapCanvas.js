@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { projectPoint, unprojectPoint } from './mercator.mjs';
@@ -18,6 +18,32 @@ function convertToRegion({ center, zoom }, { width, height }) {
     latitudeDelta: 2 * (northEast.lat - center.lat),
     longitudeDelta: 2 * (northEast.lon - center.lon),
   };
+}
+
+function createGestureProps({ minZoom, maxZoom, onDrag, onMoveStart, onMoveEnd }) {
+  const zoomOffset = Platform.OS === 'ios' ? -1 : 0; // iOS counts zoom levels in tiles of 512 points.
+  return {
+    minZoomLevel: minZoom + zoomOffset,
+    maxZoomLevel: maxZoom + zoomOffset,
+    onPanDrag: onDrag,
+    onRegionChangeStart: onMoveStart,
+    onRegionChangeComplete: ({ latitude: lat, longitude: lon }) => onMoveEnd({ lat, lon }),
+  };
+}
+
+// Android clips a marker's child view. iOS loads `image` through the bridge, which no longer exists.
+function ImageMarker({ point, image, label, zIndex, onPress }) {
+  const markerProps = { coordinate: convertToLatLng(point), zIndex, onPress };
+  if (Platform.OS === 'android') {
+    return (
+      <Marker {...markerProps} image={image} anchor={CENTER_ANCHOR} accessibilityLabel={label} />
+    );
+  }
+  return (
+    <Marker {...markerProps}>
+      <Image source={image} alt={label} />
+    </Marker>
+  );
 }
 
 /**
@@ -39,28 +65,24 @@ export default function NativeMapCanvas({
 }) {
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
-  const [initialRegion] = useState(() => convertToRegion(camera, size));
-  const duration = useReducedMotion() ? 1 : ANIMATION_MS; // animateCamera reads 0 as 500.
+  const [initialCamera] = useState(camera);
+  const isMotionReduced = useReducedMotion();
   const isInteractive = Boolean(gestures);
+  const { lat, lon } = camera.center;
+  const { zoom } = camera;
 
   useEffect(() => {
-    if (isReady && isInteractive) {
-      mapRef.current.animateCamera({ center: convertToLatLng(camera.center) }, { duration });
-    }
-  }, [camera, isReady, isInteractive, duration]);
+    if (!isReady || !isInteractive || camera === initialCamera) return;
+    const target = { center: convertToLatLng(camera.center) };
+    if (isMotionReduced) mapRef.current.setCamera(target);
+    else mapRef.current.animateCamera(target, { duration: ANIMATION_MS });
+  }, [camera, initialCamera, isReady, isInteractive, isMotionReduced]);
 
-  const {
-    center: { lat, lon },
-    zoom,
-  } = camera;
   useEffect(() => {
-    if (isReady && !isInteractive) {
-      mapRef.current.animateToRegion(
-        convertToRegion({ center: { lat, lon }, zoom }, size),
-        duration,
-      );
-    }
-  }, [lat, lon, zoom, size, isReady, isInteractive, duration]);
+    if (!isReady || isInteractive) return;
+    const target = convertToRegion({ center: { lat, lon }, zoom }, size);
+    mapRef.current.animateToRegion(target, isMotionReduced ? 0 : ANIMATION_MS);
+  }, [lat, lon, zoom, size, isReady, isInteractive, isMotionReduced]);
 
   return (
     <MapView
@@ -69,9 +91,7 @@ export default function NativeMapCanvas({
       // This hides the vendor's map on Android. shouldReplaceMapContent does so on iOS.
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       userInterfaceStyle="dark"
-      initialRegion={initialRegion}
-      minZoomLevel={gestures?.minZoom}
-      maxZoomLevel={gestures?.maxZoom}
+      initialRegion={convertToRegion(initialCamera, size)}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -79,11 +99,7 @@ export default function NativeMapCanvas({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onPanDrag={gestures?.onDrag}
-      onRegionChangeStart={() => gestures?.onMoveStart()}
-      onRegionChangeComplete={({ latitude, longitude }) =>
-        gestures?.onMoveEnd({ lat: latitude, lon: longitude })
-      }
+      {...(gestures && createGestureProps(gestures))}
     >
       <UrlTile
         urlTemplate={tileSource}
@@ -92,18 +108,9 @@ export default function NativeMapCanvas({
         shouldReplaceMapContent
         zIndex={-1}
       />
-      {markers.map(({ id, point, image, label, zIndex, onPress }) => (
-        <Marker
-          key={id}
-          coordinate={convertToLatLng(point)}
-          image={image}
-          anchor={CENTER_ANCHOR}
-          zIndex={zIndex}
-          accessibilityLabel={label}
-          onPress={onPress}
-        />
+      {markers.map((marker) => (
+        <ImageMarker key={marker.id} {...marker} />
       ))}
-      {/* A route appears later than the rest, and Android can only append children. */}
       {lines.map(({ id, points, color, width }, index) => (
         <Polyline
           key={id}

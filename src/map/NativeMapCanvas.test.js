@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { REGION, STATION } from '../../test/fixtures';
+import { START_IMAGE } from './markerImages';
 import NativeMapCanvas from './NativeMapCanvas';
 import { createLines, createMarkers } from './overlays';
 
@@ -53,20 +54,31 @@ test.each(['android', 'ios'])(
   },
 );
 
-test.each(['android', 'ios'])(
-  'on %s only a map with gestures pans and has zoom limits',
-  (platform) => {
-    expect(renderCanvas(platform).props).toMatchObject({
-      scrollEnabled: false,
-      zoomEnabled: false,
-    });
-    expect(renderCanvas(platform, { gestures: { minZoom: 14, maxZoom: 19 } }).props).toMatchObject({
-      scrollEnabled: true,
-      minZoomLevel: 14,
-      maxZoomLevel: 19,
-    });
-  },
-);
+test.each(['android', 'ios'])('on %s a map without gestures is fixed', (platform) => {
+  expect(renderCanvas(platform).props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
+});
+
+test.each([
+  ['android', 14, 19],
+  ['ios', 13, 18],
+])('on %s zooms 14 to 19 are the levels %d to %d', (platform, minZoomLevel, maxZoomLevel) => {
+  const { props } = renderCanvas(platform, { gestures: { minZoom: 14, maxZoom: 19 } });
+
+  expect(props).toMatchObject({ scrollEnabled: true, minZoomLevel, maxZoomLevel });
+});
+
+test('a marker is an image prop on Android', () => {
+  expect(renderCanvas('android').children[1]).toMatchObject({
+    props: { image: START_IMAGE },
+    children: null,
+  });
+});
+
+test('a marker is a child image on iOS', () => {
+  expect(renderCanvas('ios').children[1].children).toMatchObject([
+    { props: { source: START_IMAGE } },
+  ]);
+});
 
 test('a viewport of one tile spans the longitude of one tile', () => {
   expect(renderCanvas('ios').props.initialRegion.longitudeDelta).toBeCloseTo(360 / 2 ** 16, 9);

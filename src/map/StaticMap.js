@@ -8,7 +8,7 @@ import { spreadPins } from './spreadPins';
 const FIT_PADDING = 32;
 const START_POINT_ZOOM = 16;
 
-function chooseCamera(points, { region, size, topInset }) {
+function chooseCamera(points, { region, size }) {
   if (points.length === 0) {
     return {
       center: getBoundsCenter(region.bounds),
@@ -16,7 +16,7 @@ function chooseCamera(points, { region, size, topInset }) {
     };
   }
   const maxZoom = points.length === 1 ? START_POINT_ZOOM : region.maxZoom;
-  return fitCamera(points, { ...size, padding: FIT_PADDING, topInset, maxZoom });
+  return fitCamera(points, { ...size, padding: FIT_PADDING, maxZoom });
 }
 
 function FittedCanvas({
@@ -24,7 +24,6 @@ function FittedCanvas({
   pins = [],
   routePolyline,
   fitsRoute,
-  topInset,
   onPinPress,
   ...canvasProps
 }) {
@@ -32,7 +31,7 @@ function FittedCanvas({
   const route = decode(routePolyline ?? '').map(([lat, lon]) => ({ lat, lon }));
   const points = [startPoint, ...pins.map(({ point }) => point), ...(fitsRoute ? route : [])];
 
-  const camera = chooseCamera(points.filter(Boolean), { ...canvasProps, topInset });
+  const camera = chooseCamera(points.filter(Boolean), canvasProps);
   const placedPins = spreadPins(pins, startPoint, camera, canvasProps.size);
 
   return (

@@ -33,14 +33,14 @@ export function measureDistanceM(from, to) {
 }
 
 /** Returns the closest `{center, zoom}` that shows every point inside the padded viewport. */
-export function fitCamera(points, { width, height, padding, topInset = 0, maxZoom }) {
+export function fitCamera(points, { width, height, padding, maxZoom }) {
   const projected = points.map((point) => projectPoint(point, 0));
   const [xs, ys] = [projected.map(({ x }) => x), projected.map(({ y }) => y)];
   const getSpan = (values) => Math.max(...values) - Math.min(...values);
   const getMiddle = (values) => (Math.max(...values) + Math.min(...values)) / 2;
   const getScale = (length, values) => Math.max(1, length - 2 * padding) / getSpan(values);
 
-  const scale = Math.min(getScale(width, xs), getScale(height - topInset, ys), 2 ** maxZoom);
-  const center = unprojectPoint({ x: getMiddle(xs), y: getMiddle(ys) - topInset / 2 / scale }, 0);
+  const scale = Math.min(getScale(width, xs), getScale(height, ys), 2 ** maxZoom);
+  const center = unprojectPoint({ x: getMiddle(xs), y: getMiddle(ys) }, 0);
   return { center, zoom: Math.log2(scale) };
 }

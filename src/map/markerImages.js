@@ -1,4 +1,4 @@
-// `npm run build:artwork` renders these. Android clips markers that are views, so they are images.
+// `npm run build:artwork` renders these.
 
 export const START_IMAGE = require('../../assets/markers/start.png');
 

@@ -4,24 +4,32 @@ import { PIN_IMAGES, SELECTED_PIN_IMAGES, START_IMAGE } from './markerImages';
 /** @typedef {{id: string, point: object, image: number, label: string, zIndex: number, onPress?: Function}} MapMarker */
 /** @typedef {{id: string, points: object[], color: string, width: number}} MapLine */
 
-/** @returns {MapMarker[]} */
+const SELECTED_Z_INDEX = 100;
+
+/**
+ * The selection is one more marker on top. A changed zIndex would reorder the native children, and
+ * react-native-maps on Android can only append them.
+ * @returns {MapMarker[]}
+ */
 export function createMarkers(startPoint, spreadPins, onPinPress) {
-  const start = {
-    id: 'start',
-    point: startPoint,
-    image: START_IMAGE,
-    label: 'Start point',
-    zIndex: 1,
-  };
-  const pinMarkers = spreadPins.map(({ id, markerPoint, number, name, isSelected }) => ({
-    id,
-    point: markerPoint,
-    image: (isSelected ? SELECTED_PIN_IMAGES : PIN_IMAGES)[number - 1],
-    label: `Pin ${number}, ${name}`,
-    zIndex: isSelected ? 3 : 2,
-    onPress: onPinPress && (() => onPinPress(id)),
-  }));
-  return startPoint ? [start, ...pinMarkers] : pinMarkers;
+  const selectedPin = spreadPins.find(({ isSelected }) => isSelected);
+  return [
+    startPoint && { id: 'start', point: startPoint, image: START_IMAGE, label: 'Start point' },
+    ...spreadPins.map(({ id, markerPoint, number, name }) => ({
+      id,
+      point: markerPoint,
+      image: PIN_IMAGES[number - 1],
+      label: `Pin ${number}, ${name}`,
+      onPress: onPinPress && (() => onPinPress(id)),
+    })),
+    selectedPin && {
+      id: 'selection',
+      point: selectedPin.markerPoint,
+      image: SELECTED_PIN_IMAGES[selectedPin.number - 1],
+      label: `Selected: ${selectedPin.name}`,
+      zIndex: SELECTED_Z_INDEX,
+    },
+  ].filter(Boolean);
 }
 
 /** @returns {MapLine[]} From the bottom up: a line from each pin to its place, then the route. */

@@ -2,6 +2,7 @@ import { projectPoint, unprojectPoint } from './mercator.mjs';
 
 export const PIN_SPACING = 30;
 const EDGE_MARGIN = 20;
+const ATTRIBUTION_MARGIN = 31;
 const SPIRAL_STEP_COUNT = 2000;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
@@ -25,6 +26,7 @@ export function spreadPins(pins, startPoint, { center, zoom }, { width, height }
   const isFree = ({ x, y }) =>
     Math.abs(x - middle.x) <= width / 2 - EDGE_MARGIN &&
     Math.abs(y - middle.y) <= height / 2 - EDGE_MARGIN &&
+    y <= middle.y + height / 2 - ATTRIBUTION_MARGIN &&
     occupied.every((other) => Math.hypot(other.x - x, other.y - y) >= PIN_SPACING);
 
   // A fixed order keeps every marker in its position when the list is sorted differently.

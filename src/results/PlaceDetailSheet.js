@@ -19,12 +19,13 @@ import { describePlaceType } from './descriptions';
 import { describeStay } from './openStatus';
 
 const SHEET_HEIGHT_SHARE = 0.65;
+const MIN_SHEET_HEIGHT = 400;
 
 /** The sheet of one place, below a map of the route to it. */
 export default function PlaceDetailSheet({ pin, startPoint, searchTime, onClose }) {
   const { directions } = useServices();
   const insets = useSafeAreaInsets();
-  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_SHARE);
+  const sheetHeight = Math.max(MIN_SHEET_HEIGHT, useWindowDimensions().height * SHEET_HEIGHT_SHARE);
   const snapPoints = useMemo(() => [sheetHeight], [sheetHeight]);
   const { place } = pin;
   const stay = describeStay(place, searchTime);
@@ -42,8 +43,7 @@ export default function PlaceDetailSheet({ pin, startPoint, searchTime, onClose 
           startPoint={startPoint}
           pins={[pin]}
           routePolyline={place.routePolyline}
-          topInset={insets.top}
-          style={{ flex: 1, marginBottom: sheetHeight }}
+          style={{ flex: 1, marginTop: insets.top, marginBottom: sheetHeight }}
         />
       </View>
       <Sheet hasClearBackdrop snapPoints={snapPoints} onClose={onClose}>

@@ -74,7 +74,8 @@ function MapPicker({ onClose }) {
         onPress={onClose}
         style={[styles.backButton, { top: insets.top + 10 }]}
       />
-      <MapFrame renderCanvas={renderCanvas} style={styles.map}>
+      {/* Under the status bar, MapKit's center would not be the center of the view. */}
+      <MapFrame renderCanvas={renderCanvas} style={{ flex: 1, marginTop: insets.top }}>
         <CenterPin isLifted={pin.isMoving} />
         <IconButton
           icon="locate"
@@ -90,6 +91,7 @@ function MapPicker({ onClose }) {
         <ListRow
           icon="location"
           title={isSettled ? label : 'Finding this place…'}
+          titleLineCount={1}
           subtitle="Move the map to set your start point"
         />
         <Button label="Use this point" isBusy={isConfirmed} onPress={() => setIsConfirmed(true)} />
@@ -105,7 +107,6 @@ export default function MapPickerScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.bar },
-  map: { flex: 1 },
   backButton: { position: 'absolute', left: GUTTER, zIndex: 1, backgroundColor: colors.bar },
   locateButton: { position: 'absolute', right: GUTTER, bottom: 34, backgroundColor: colors.bar },
 });

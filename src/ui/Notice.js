@@ -5,6 +5,7 @@ import Row from './Row';
 import Text from './Text';
 import TextButton from './TextButton';
 import { radii, tones } from './theme';
+import { useTextColumnStyle } from './useTextColumnStyle';
 
 export default function Notice({
   message,
@@ -13,6 +14,7 @@ export default function Notice({
   actionLabel,
   onAction,
 }) {
+  const messageStyle = useTextColumnStyle(124);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
@@ -21,7 +23,7 @@ export default function Notice({
     <Row gap={10} style={[styles.notice, { backgroundColor: tones[tone].background }]}>
       <Icon name={icon} color={tones[tone].text} />
       <Row canWrap style={styles.content}>
-        <Text variant="caption" color={tones[tone].text} style={styles.message}>
+        <Text variant="caption" color={tones[tone].text} style={[messageStyle, styles.message]}>
           {message}
         </Text>
         {actionLabel && <TextButton label={actionLabel} onPress={onAction} />}
@@ -33,5 +35,5 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 14, borderRadius: radii.control },
   content: { flex: 1, rowGap: 0 },
-  message: { flexGrow: 1, flexBasis: 124, paddingVertical: 12 },
+  message: { paddingVertical: 12 },
 });

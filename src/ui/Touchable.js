@@ -17,7 +17,7 @@ export default function Touchable({ onPress, hasHaptic, disabled, style, ...pres
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
       {...pressableProps}
     />

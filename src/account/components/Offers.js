@@ -50,6 +50,7 @@ export default function Offers({ kind }) {
             <Text color={colors.text}>{benefit}</Text>
           </Row>
         ))}
+        <Text variant="caption">{terms}</Text>
       </Card>
       {kind === 'subscription' && (
         <Card>
@@ -63,9 +64,6 @@ export default function Offers({ kind }) {
           </ListRow>
         </Card>
       )}
-      <Text variant="caption" isCentered>
-        {terms}
-      </Text>
     </>
   );
 }

@@ -7,6 +7,7 @@ import Text from '../../ui/Text';
 import { colors } from '../../ui/theme';
 import { formatTime } from '../../ui/time';
 import Touchable from '../../ui/Touchable';
+import { useTextColumnStyle } from '../../ui/useTextColumnStyle';
 import { describePlaceType } from '../descriptions';
 import { getArrivalTime, listStatusBadges } from '../openStatus';
 import StatusBadges from './StatusBadges';
@@ -24,6 +25,7 @@ function Rating({ place: { rating, ratingCount } }) {
 
 export default function PlaceCard({ place, number, searchTime, isSelected, onPress }) {
   const arrival = `${searchTime.isPast ? 'Arrival' : 'Arrive'} ${formatTime(getArrivalTime(place, searchTime), searchTime.timeZone)}`;
+  const nameStyle = useTextColumnStyle(130);
   const estimatePrefix = place.walkSource === 'estimate' ? 'about ' : '';
   const spokenParts = [
     `${number}. ${place.name}`,
@@ -50,7 +52,7 @@ export default function PlaceCard({ place, number, searchTime, isSelected, onPre
         </View>
         <View style={styles.details}>
           <Row canWrap style={styles.titleRow}>
-            <Text variant="label" numberOfLines={3} style={styles.name}>
+            <Text variant="label" numberOfLines={3} style={[nameStyle, styles.name]}>
               {place.name}
             </Text>
             <Text variant="headline">
@@ -88,7 +90,7 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1 },
   titleRow: { alignItems: 'flex-start', rowGap: 0 },
-  name: { flexGrow: 1, flexBasis: 150, paddingVertical: 3 },
+  name: { paddingVertical: 3 },
   statusRow: { marginTop: 7 },
   arrival: { marginLeft: 'auto' },
 });

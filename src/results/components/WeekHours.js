@@ -19,6 +19,11 @@ export default function WeekHours({ weeklyHours, searchTime }) {
   const timeZoneNote = describeTimeZone(searchTime.fetchedAt, searchTime.timeZone);
   return (
     <View>
+      {timeZoneNote && (
+        <Text variant="caption" style={styles.row}>
+          {timeZoneNote}
+        </Text>
+      )}
       {listWeekRows(weeklyHours, searchTime).map(({ weekday, date, intervals }, index) => {
         const variant = index === 0 ? 'label' : 'body';
         return (
@@ -38,11 +43,6 @@ export default function WeekHours({ weeklyHours, searchTime }) {
           </Row>
         );
       })}
-      {timeZoneNote && (
-        <Text variant="caption" isCentered style={styles.row}>
-          {timeZoneNote}
-        </Text>
-      )}
     </View>
   );
 }

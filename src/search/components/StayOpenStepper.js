@@ -13,8 +13,10 @@ export default function StayOpenStepper({ value, onChange }) {
 
   return (
     <Row gap={4} canWrap isSpread style={styles.row}>
-      <Text variant="label">Stay open at least</Text>
-      <Row gap={2} style={styles.stepper}>
+      <Text variant="label" style={styles.label}>
+        Stay open at least
+      </Text>
+      <Row gap={2} isSpread style={styles.stepper}>
         <IconButton
           icon="remove"
           label="Shorter stay"
@@ -39,7 +41,9 @@ export default function StayOpenStepper({ value, onChange }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 5 },
-  stepper: { flexShrink: 1, marginHorizontal: -3 },
+  // The label takes the spare width of a shared line. On a line of its own, the stepper does.
+  label: { flexGrow: 1000 },
+  stepper: { flexGrow: 1, flexShrink: 1, marginHorizontal: -3 },
   // The border belongs to the touch target but takes the card's color.
   button: {
     borderRadius: 14,

@@ -4,6 +4,7 @@ import { clampToBounds, getBoundsCenter, isInsideBounds } from '../../map/geomet
 import { getFixInRegion } from '../startPoint';
 
 const PICKER_ZOOM = 17;
+const SETTLE_TIMEOUT_MS = 1000;
 
 /** Tracks the point under the Map Picker's pin, and keeps it inside the region. */
 export function usePinPosition() {
@@ -16,11 +17,18 @@ export function usePinPosition() {
   const [isMoving, setIsMoving] = useState(false);
   const [locationState, setLocationState] = useState({});
   const hasUserMoved = useRef(false);
+  const settleTimer = useRef(null);
 
   const moveCamera = useCallback((center) => {
     setPoint(center);
     setCamera((previous) => ({ ...previous, center }));
   }, []);
+
+  // iOS can report the start of a move that the app made, and not its end.
+  useEffect(() => {
+    settleTimer.current = setTimeout(() => setIsMoving(false), SETTLE_TIMEOUT_MS);
+    return () => clearTimeout(settleTimer.current);
+  }, [camera]);
 
   useEffect(() => {
     if (hasLastPoint) return;
@@ -38,6 +46,7 @@ export function usePinPosition() {
 
     handleDrag() {
       hasUserMoved.current = true;
+      clearTimeout(settleTimer.current);
     },
 
     handleMoveStart: () => setIsMoving(true),
