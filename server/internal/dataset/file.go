@@ -22,7 +22,7 @@ var schemaSQL string
 
 // WriteFile stores data in the new or empty file at path.
 func WriteFile(ctx context.Context, path string, data *Dataset) error {
-	db, pool, err := sqlitefile.Open(path, "_journal_mode=OFF")
+	db, pool, err := sqlitefile.Open(path, "_journal_mode=OFF&_stmt_cache_size=4")
 	if err != nil {
 		return err
 	}

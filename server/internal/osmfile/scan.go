@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"runtime"
+	"slices"
 	"sync/atomic"
 
 	"github.com/paulmach/orb"
@@ -134,6 +135,9 @@ func (s *scan) filterWay(way *osm.Way) bool {
 
 func (s *scan) readNode(node *osm.Node) {
 	location := newNodeLocation(node)
+	if len(s.nodes) == cap(s.nodes) {
+		s.nodes = slices.Grow(s.nodes, len(s.nodes)) // append grows by a quarter, and would copy the table often.
+	}
 	s.nodes = append(s.nodes, location)
 	if tags := Tags(node.Tags); len(tags) > 0 {
 		lines := orb.MultiLineString{{location.getPoint()}}

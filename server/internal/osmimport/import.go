@@ -16,7 +16,7 @@ import (
 	"nearfoot/server/internal/ratings"
 )
 
-const graphQueueLength = 1024
+const elementQueueLength = 8192
 
 var errNoPlaces = errors.New("extract has no place inside the bounds; the order of --bbox is west,south,east,north")
 
@@ -35,27 +35,10 @@ type Options struct {
 func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*dataset.Dataset, error) {
 	graph, gazetteer := newGraphBuilder(), newGazetteerBuilder(options.CountryCode)
 	placeFinder := newDuplicateFinder[osmfile.Element]()
-
-	// The graph takes as long to build as everything else, so it has its own goroutine.
-	var tasks sync.WaitGroup
-	defer tasks.Wait()
-	graphElements := make(chan osmfile.Element, graphQueueLength)
-	tasks.Go(func() {
-		for element := range graphElements {
-			graph.addElement(element)
-		}
-		sortVertices(&graph.graph)
+	headerBounds, err := scanInParallel(ctx, file, options.Bounds, graph.addElement, func(element osmfile.Element) {
+		addPlaceElement(placeFinder, element)
+		gazetteer.addElement(element)
 	})
-	headerBounds, err := osmfile.ScanElements(ctx, file, osmfile.Options{
-		Bounds:     options.Bounds,
-		IsSelected: isRelevant,
-		VisitElement: func(element osmfile.Element) {
-			graphElements <- element
-			addPlaceElement(placeFinder, element)
-			gazetteer.addElement(element)
-		},
-	})
-	close(graphElements)
 	if err != nil {
 		return nil, err
 	}
@@ -71,6 +54,8 @@ func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*da
 		return nil, errNoPlaces
 	}
 
+	var tasks sync.WaitGroup
+	tasks.Go(func() { sortVertices(&graph.graph) })
 	features := gazetteer.buildFeatures(bounds)
 	tasks.Wait()
 
@@ -78,6 +63,36 @@ func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*da
 		Name: options.RegionName, Bounds: bounds, TimeZone: options.TimeZone, CountryCode: options.CountryCode,
 	}
 	return &dataset.Dataset{Region: region, Places: places, Features: features, Graph: graph.graph}, nil
+}
+
+// scanInParallel passes every relevant element, in order, to each visitor on that visitor's own goroutine.
+func scanInParallel(
+	ctx context.Context, file io.ReadSeeker, bounds *orb.Bound, visitors ...func(osmfile.Element),
+) (headerBounds *orb.Bound, err error) {
+	var tasks sync.WaitGroup
+	queues := make([]chan osmfile.Element, len(visitors))
+	for index, visitElement := range visitors {
+		queues[index] = make(chan osmfile.Element, elementQueueLength)
+		tasks.Go(func() {
+			for element := range queues[index] {
+				visitElement(element)
+			}
+		})
+	}
+	headerBounds, err = osmfile.ScanElements(ctx, file, osmfile.Options{
+		Bounds:     bounds,
+		IsSelected: isRelevant,
+		VisitElement: func(element osmfile.Element) {
+			for _, queue := range queues {
+				queue <- element
+			}
+		},
+	})
+	for _, queue := range queues {
+		close(queue)
+	}
+	tasks.Wait()
+	return headerBounds, err
 }
 
 func isRelevant(tags osmfile.Tags) bool {
