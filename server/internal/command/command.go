@@ -13,7 +13,7 @@ import (
 )
 
 // gcPercent replaces Go's default of 100, which would double the memory that a region's data takes.
-const gcPercent = 50
+const gcPercent = 30
 
 // Run sets gcPercent, calls execute with a context that SIGINT and SIGTERM cancel, and exits with
 // status 1 on an error.

@@ -17,9 +17,12 @@ import (
 	"nearfoot/server/migrations"
 )
 
-// Every commit is synced to disk, and every transaction takes the write lock before it reads.
-const databaseParameters = "_journal_mode=WAL&_synchronous=FULL&_txlock=immediate&_busy_timeout=5000" +
-	"&_foreign_keys=on&_stmt_cache_size=32"
+const (
+	// Every commit is synced to disk, and every transaction takes the write lock before it reads.
+	databaseParameters = "_synchronous=FULL&_txlock=immediate&_busy_timeout=5000&_foreign_keys=on&_stmt_cache_size=32"
+	// With small pages a deduction writes less than one disk block. The size is fixed once WAL is on.
+	filePragmas = "PRAGMA page_size = 1024; PRAGMA journal_mode = WAL"
+)
 
 // Options are the dependencies of a Service.
 type Options struct {
@@ -51,14 +54,22 @@ func OpenService(ctx context.Context, path string, options Options) (*Service, e
 		return nil, err
 	}
 	pool.SetMaxOpenConns(1) // SQLite has one writer.
-	provider, err := goose.NewProvider(goose.DialectSQLite3, pool, migrations.Files)
-	if err == nil {
-		_, err = provider.Up(ctx)
-	}
-	if err != nil {
+	if err := migrateDatabase(ctx, pool); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate quota database %q: %w", path, err), pool.Close())
 	}
 	return &Service{options, db, pool}, nil
+}
+
+func migrateDatabase(ctx context.Context, pool *sql.DB) error {
+	if _, err := pool.ExecContext(ctx, filePragmas); err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectSQLite3, pool, migrations.Files)
+	if err != nil {
+		return err
+	}
+	_, err = provider.Up(ctx)
+	return err
 }
 
 // Close closes the database.
