@@ -58,8 +58,10 @@ func (p queryParser) parseQuery(text string) [][]*term {
 		terms := make([]*term, len(tokenization))
 		for index, word := range tokenization {
 			if p.termsByWord[word] == nil {
-				isNumberSuffix := utf8.RuneCountInString(word) == 1 && index > 0 && words.IsNumber(tokenization[index-1])
-				p.termsByWord[word] = p.createTerm(word, allowsTypo && slices.Contains(typed, word), !isNumberSuffix)
+				isTyped := slices.Contains(typed, word)
+				isSplitPart := !isTyped && len(tokenization) > len(typed)
+				allowsPrefix := !isSplitPart && !isNumberSuffix(tokenization, index)
+				p.termsByWord[word] = p.createTerm(word, allowsTypo && isTyped, allowsPrefix)
 			}
 			terms[index] = p.termsByWord[word]
 		}
@@ -68,6 +70,11 @@ func (p queryParser) parseQuery(text string) [][]*term {
 		termLists = append(termLists, terms)
 	}
 	return slices.DeleteFunc(termLists, func(terms []*term) bool { return len(terms) == 0 })
+}
+
+// isNumberSuffix detects the "b" of "13 b".
+func isNumberSuffix(tokenization []string, index int) bool {
+	return index > 0 && words.IsNumber(tokenization[index-1]) && utf8.RuneCountInString(tokenization[index]) == 1
 }
 
 // listTokenizations returns typed, its other spelling, and the variants with one space removed
