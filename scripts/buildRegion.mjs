@@ -8,7 +8,7 @@ import { chromium } from '@playwright/test';
 import { getLaunchOptions } from './chromium.mjs';
 import { createMapRenderer } from './region/mapRenderer.mjs';
 import { renderZoom, TILE_PIXELS } from './region/renderZoom.mjs';
-import { buildTileArchive } from './region/tileArchive.mjs';
+import { buildTileArchive, checkRegionSize } from './region/tileArchive.mjs';
 
 const OUTPUT_PATHS = [
   'server/data/region.db',
@@ -43,10 +43,11 @@ function importExtract(args, stagingDirectory) {
 }
 
 async function renderTiles({ name, bounds, layersPath }, launchOptions, stagingDirectory) {
+  checkRegionSize(bounds);
   const browser = await chromium.launch(launchOptions);
   try {
     const renderView = await createMapRenderer(browser, { bounds, layersPath });
-    const { archive, minZoom, maxZoom } = await buildTileArchive(bounds, (zoom) =>
+    const { archive, minZoom, maxZoom } = await buildTileArchive((zoom) =>
       renderZoom(renderView, bounds, zoom),
     );
     const tileVersion = hash('sha256', archive).slice(0, 12);
@@ -77,5 +78,5 @@ async function buildRegion(args) {
 
 await buildRegion(process.argv.slice(2)).catch((error) => {
   console.error(`build:region: ${error.message}`);
-  process.exitCode = 1;
+  process.exit(1);
 });

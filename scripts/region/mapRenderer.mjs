@@ -6,7 +6,7 @@ export const PIXEL_RATIO = 2;
 // Playwright answers every request to this origin from files, so no port is opened.
 const ORIGIN = 'http://localhost';
 const FONT_DIRECTORY = 'node_modules/@fontsource/inter';
-const PAGE_HTML = `<div></div><script type="importmap">
+const PAGE_HTML = `<div></div><input type="file" hidden><script type="importmap">
   {"imports": {"maplibre-gl": "/node_modules/maplibre-gl/dist/maplibre-gl.mjs"}}
 </script>`;
 
@@ -38,12 +38,15 @@ export async function createMapRenderer(browser, { bounds, layersPath }) {
     const { pathname } = new URL(route.request().url());
     const responses = {
       '/': { contentType: 'text/html', body: PAGE_HTML },
-      '/layers.geojson': { path: layersPath },
       '/favicon.ico': { status: 204 },
     };
     return route.fulfill(responses[pathname] ?? { path: `.${pathname}` });
   });
   await page.goto(ORIGIN);
+  // A city's layers exceed the size of a routed response, so Chromium reads the file itself.
+  const fileInput = page.locator('input');
+  await fileInput.setInputFiles(layersPath);
+  const layersUrl = await fileInput.evaluate(({ files }) => URL.createObjectURL(files[0]));
 
   const mapPage = await page.evaluateHandle((url) => import(url), '/scripts/region/mapPage.mjs');
   await mapPage.evaluate(({ createMap }, options) => createMap(options), {
@@ -53,7 +56,7 @@ export async function createMapRenderer(browser, { bounds, layersPath }) {
     ),
     style: createMapStyle({
       bounds,
-      layersUrl: `${ORIGIN}/layers.geojson`,
+      layersUrl,
       fontFaces: { Inter500: listFontFaces(500), Inter600: listFontFaces(600) },
     }),
   });
