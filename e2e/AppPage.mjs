@@ -85,10 +85,13 @@ export class AppPage {
     await this.runSearch();
   }
 
+  getInstallId() {
+    return this.page.evaluate(() => JSON.parse(localStorage.getItem('nearfoot/installId')).data);
+  }
+
   /** Spends searches on the server, and restarts the app so that it knows. */
   async spendSearches(count) {
-    const record = await this.page.evaluate(() => localStorage.getItem('nearfoot/installId'));
-    await this.server.spendSearches(JSON.parse(record).data, count);
+    await this.server.spendSearches(await this.getInstallId(), count);
     await this.launchApp();
   }
 

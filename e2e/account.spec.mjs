@@ -40,7 +40,7 @@ test('a pack credits 20 searches, and its replay no more', async ({ app, page })
 
   await app.buyFromAccount('Buy 20-search pack');
   await expect(page.getByLabel('Packs: 20 left')).toBeVisible();
-  await expect(app.getButton('Close')).toHaveCount(0);
+  await app.getButton('Close').waitFor({ state: 'detached' });
   await app.pressButton('Restore purchases');
 
   await expect(app.getText('Purchases restored.')).toBeInViewport();

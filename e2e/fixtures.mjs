@@ -17,6 +17,13 @@ function createServerControls(request) {
     resetProvider: () => sendRequest('DELETE', '/dev/provider'),
     cancelSubscription: (id) => sendRequest('DELETE', `/dev/subscriptions/${id}`),
 
+    async getQuota(installId) {
+      const response = await sendRequest('GET', '/quota', {
+        headers: { 'X-Install-Id': installId },
+      });
+      return response.json();
+    },
+
     async spendSearches(installId, count) {
       const search = {
         startLat: ESPLANADI.latitude,

@@ -84,8 +84,8 @@ test('a provider error leaves the balance at 3', async ({ app, server }) => {
   await app.pressButton('Search');
 
   await expect(app.getText(FAILURE_TEXT)).toBeVisible();
-  await app.launchApp();
   await expect(app.getButton('3 searches left')).toBeVisible();
+  expect(await server.getQuota(await app.getInstallId())).toMatchObject({ freeLeft: 3 });
 });
 
 test('a dropped response and its retry cost one search', async ({ app, page }) => {

@@ -8,6 +8,7 @@ import Divider from '../ui/Divider';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 import Notice from '../ui/Notice';
+import OfflineNotice from '../ui/OfflineNotice';
 import Screen from '../ui/Screen';
 import SkeletonRows from '../ui/SkeletonRows';
 import { colors, GUTTER } from '../ui/theme';
@@ -21,8 +22,7 @@ function BalanceStatus() {
   const isOffline = useIsOffline();
   const detail = quota ? 'This is your last known balance.' : 'Your balance is unknown.';
 
-  if (isOffline)
-    return <Notice icon="cloud-offline-outline" message={`You're offline. ${detail}`} />;
+  if (isOffline) return <OfflineNotice message={`You're offline. ${detail}`} />;
   if (hasRefreshFailed) {
     return (
       <Notice

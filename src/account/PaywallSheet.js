@@ -7,7 +7,7 @@ import Button from '../ui/Button';
 import Footer from '../ui/Footer';
 import IconButton from '../ui/IconButton';
 import Illustration from '../ui/Illustration';
-import Notice from '../ui/Notice';
+import OfflineNotice from '../ui/OfflineNotice';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 import TextButton from '../ui/TextButton';
@@ -82,7 +82,7 @@ function Paywall({ onClose }) {
           </Text>
           <Text isCentered>{describeSituation(quota)}</Text>
         </View>
-        {isOffline && <Notice icon="cloud-offline-outline" message="You're offline" />}
+        {isOffline && <OfflineNotice />}
         <PendingNotice />
         <Offers kind={kind} />
       </BottomSheetScrollView>

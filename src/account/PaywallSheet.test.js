@@ -54,3 +54,14 @@ test('a pending purchase blocks a second payment', async () => {
 
   expect(getButton('Subscribe')).toBeDisabled();
 });
+
+test('restoring a lapsed subscription says that it has no searches', async () => {
+  await openPaywall(({ api, billing }) => {
+    billing.restore.mockResolvedValue([{ kind: 'subscription', storeTransactionId: 'lapsed' }]);
+    api.creditPurchase.mockResolvedValue(createQuota({ freeLeft: 0 }));
+  });
+
+  await pressButton('Restore purchases');
+
+  expect(screen.getByText(/they have no searches left/)).toBeOnTheScreen();
+});

@@ -9,6 +9,10 @@ const TOASTS = {
   restored: { ...SUCCESS, message: 'Purchases restored.' },
   cancelled: { ...INFORMATION, message: "Purchase cancelled. You weren't charged." },
   nothingToRestore: { ...INFORMATION, message: 'No purchases to restore.' },
+  noSearchesRestored: {
+    ...INFORMATION,
+    message: 'Purchases restored, but they have no searches left.',
+  },
   failed: { tone: 'danger', message: "The purchase didn't go through. Try again." },
   restoreFailed: { tone: 'danger', message: "Can't reach the store. Try again." },
   rejected: {

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { getErrorCode } from '../api/httpClient';
 import { readRecord, saveRecord } from '../storage/records';
 import { showPurchaseOutcome } from './purchaseOutcomes';
+import { countSearchesLeft } from './quota';
 
 const PENDING_KEY = 'pendingPurchases';
 const purchaseSchema = z.object({
@@ -56,8 +57,10 @@ export async function createPurchaseStore({ api, billing }, { quotaStore }) {
       activity === 'restore' ? 'restoreFailed' : 'failed',
     );
     store.setState({ activity: null });
-    if (outcome === 'credited' || outcome === 'restored') store.getState().closePaywall();
-    showPurchaseOutcome(outcome);
+    const isAccepted = outcome === 'credited' || outcome === 'restored';
+    const hasSearches = isAccepted && countSearchesLeft(quotaStore.getState().quota) > 0;
+    if (hasSearches) store.getState().closePaywall();
+    showPurchaseOutcome(isAccepted && !hasSearches ? 'noSearchesRestored' : outcome);
   }
 
   const store = createStore((set, get) => ({

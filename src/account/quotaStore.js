@@ -18,6 +18,7 @@ export async function createQuotaStore({ api }) {
   // A search is unconfirmed from before it is sent until its results are stored or it is refunded.
   const unconfirmedIds = new Set(storedIds);
   let runningSearchId = null;
+  let runningRefunds = null;
   let changeCount = 0;
 
   const saveUnconfirmedIds = () => saveRecord(UNCONFIRMED_IDS_KEY, [...unconfirmedIds]);
@@ -28,11 +29,19 @@ export async function createQuotaStore({ api }) {
     await saveUnconfirmedIds();
   }
 
-  async function refundLostSearches() {
+  async function sendRefunds() {
     for (const requestId of unconfirmedIds) {
       if (requestId !== runningSearchId)
         await confirmSearch(requestId, await api.refundSearch(requestId));
     }
+  }
+
+  /** Concurrent callers share one run, so no refund can answer after a later search. */
+  function refundLostSearches() {
+    runningRefunds ??= sendRefunds().finally(() => {
+      runningRefunds = null;
+    });
+    return runningRefunds;
   }
 
   const store = createStore((set, get) => ({
@@ -59,11 +68,11 @@ export async function createQuotaStore({ api }) {
       }
     },
 
-    /** An unknown balance counts as enough, and a known 0 is first checked with the server. */
+    /** False only for a balance of 0 that the server has just confirmed. */
     async hasSearchesLeft() {
       const isExhausted = () => get().quota !== null && countSearchesLeft(get().quota) === 0;
       if (isExhausted()) await get().refreshQuota();
-      return !isExhausted();
+      return get().hasRefreshFailed || !isExhausted();
     },
 
     /** Runs sendSearch, which resolves to an object with `quota`, so that a failure costs nothing. */

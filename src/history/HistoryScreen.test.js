@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createEntry, createFix, STATION } from '../../test/fixtures';
-import { advanceTime, getButton, openTab, pressButton, renderApp } from '../../test/renderApp';
+import { createEntry, createFix, createQuota, STATION } from '../../test/fixtures';
+import {
+  advanceTime,
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+  returnToForeground,
+} from '../../test/renderApp';
 import { writeRecord } from '../storage/records';
 
 const LAST_WEEK = '2027-01-05T15:32:00Z';
@@ -42,6 +49,18 @@ test('Search again takes a new fix for a GPS entry', async () => {
   expect(api.searchPlaces.mock.calls).toMatchObject([
     [{ startLat: createFix().lat, maxWalkMin: 40 }],
   ]);
+});
+
+test('Search again for a GPS entry with 0 left is ready after the purchase', async () => {
+  const { api } = await openHistory(createEntry({ request: { startSource: 'gps' } }));
+  api.getQuota.mockResolvedValue(createQuota({ freeLeft: 0 }));
+  await returnToForeground();
+  await pressButton(/^Café/);
+
+  await pressButton('Search again');
+  await pressButton('Subscribe');
+
+  expect(screen.getByLabelText('Search')).toBeEnabled();
 });
 
 test('a screen reader can delete an entry', async () => {

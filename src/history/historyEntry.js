@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { filtersSchema } from '../search/filters';
+import { formatTime } from '../ui/time';
 
 const instant = z.iso.datetime({ offset: true });
 
@@ -34,7 +35,7 @@ export const historyEntrySchema = z.looseObject({
   }),
   results: z.array(placeSchema).max(10),
   fetchedAt: instant,
-  timeZone: z.string(),
+  timeZone: z.string().refine((timeZone) => formatTime(0, timeZone)), // An unknown zone throws.
 });
 
 /** @param {import('../api/schema').components['schemas']['SearchResponse']} response */

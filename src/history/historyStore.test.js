@@ -16,17 +16,19 @@ test('the 51st entry drops the oldest', async () => {
   expect((await launchStore()).entries).toEqual(added.slice(0, 50));
 });
 
-test.each(['{"version":1,"da', '{"version":1,"data":{"results":7}}', 'null'])(
-  'the corrupt entry %s loses only itself',
-  async (corruptText) => {
-    const entry = createEntry();
-    await (await launchStore()).addEntry(entry);
+test.each([
+  '{"version":1,"da',
+  '{"version":1,"data":{"results":7}}',
+  'null',
+  JSON.stringify({ data: createEntry({ timeZone: 'Europe/Helsink' }) }),
+])('corrupt entry %# loses only itself', async (corruptText) => {
+  const entry = createEntry();
+  await (await launchStore()).addEntry(entry);
 
-    await AsyncStorage.setItem('nearfoot/history/corrupt', corruptText);
+  await AsyncStorage.setItem('nearfoot/history/corrupt', corruptText);
 
-    expect((await launchStore()).entries).toEqual([entry]);
-  },
-);
+  expect((await launchStore()).entries).toEqual([entry]);
+});
 
 test('clearing removes corrupt entries too, and no other record', async () => {
   await AsyncStorage.multiSet([

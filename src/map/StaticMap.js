@@ -1,4 +1,5 @@
 import { decode } from '@mapbox/polyline';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../appContext';
 import { fitCamera, getBoundsCenter, getZoomForWidth } from './geometry';
 import MapFrame from './MapFrame';
@@ -35,12 +36,14 @@ function FittedCanvas({
   const placedPins = spreadPins(pins, startPoint, camera, canvasProps.size);
 
   return (
-    <MapCanvas
-      {...canvasProps}
-      camera={camera}
-      markers={createMarkers(startPoint, placedPins, onPinPress)}
-      lines={createLines(placedPins, route)}
-    />
+    <View style={[StyleSheet.absoluteFill, !onPinPress && styles.transparentToTouch]}>
+      <MapCanvas
+        {...canvasProps}
+        camera={camera}
+        markers={createMarkers(startPoint, placedPins, onPinPress)}
+        lines={createLines(placedPins, route)}
+      />
+    </View>
   );
 }
 
@@ -56,3 +59,7 @@ export default function StaticMap({ style, ...content }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  transparentToTouch: { pointerEvents: 'none' },
+});

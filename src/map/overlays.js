@@ -11,11 +11,11 @@ const SELECTED_Z_INDEX = 100;
  * react-native-maps on Android can only append them.
  * @returns {MapMarker[]}
  */
-export function createMarkers(startPoint, spreadPins, onPinPress) {
-  const selectedPin = spreadPins.find(({ isSelected }) => isSelected);
+export function createMarkers(startPoint, placedPins, onPinPress) {
+  const selectedPin = placedPins.find(({ isSelected }) => isSelected);
   return [
     startPoint && { id: 'start', point: startPoint, image: START_IMAGE, label: 'Start point' },
-    ...spreadPins.map(({ id, markerPoint, number, name }) => ({
+    ...placedPins.map(({ id, markerPoint, number, name }) => ({
       id,
       point: markerPoint,
       image: PIN_IMAGES[number - 1],
@@ -33,8 +33,8 @@ export function createMarkers(startPoint, spreadPins, onPinPress) {
 }
 
 /** @returns {MapLine[]} From the bottom up: a line from each pin to its place, then the route. */
-export function createLines(spreadPins, route) {
-  const leaderLines = spreadPins.map(({ id, point, markerPoint }) => ({
+export function createLines(placedPins, route) {
+  const leaderLines = placedPins.map(({ id, point, markerPoint }) => ({
     id,
     points: [point, markerPoint],
     color: `${colors.marker}99`,

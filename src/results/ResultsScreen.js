@@ -4,7 +4,6 @@ import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import Footer from '../ui/Footer';
 import Screen from '../ui/Screen';
-import { MS_PER_MINUTE } from '../ui/time';
 import { useNow } from '../ui/useNow';
 import ExclusionsCard from './components/ExclusionsCard';
 import PlaceList from './components/PlaceList';
@@ -12,11 +11,9 @@ import ResultsHeader from './components/ResultsHeader';
 import SearchAgainFooter from './components/SearchAgainFooter';
 import SearchTimeNotice from './components/SearchTimeNotice';
 import SortSwitch from './components/SortSwitch';
+import { isOutdated } from './openStatus';
 import PlaceDetailSheet from './PlaceDetailSheet';
 import { sortPlaces } from './sortPlaces';
-
-// Results that stay on screen longer than this read as past, like those from History.
-const MAX_FRESH_AGE_MS = 15 * MS_PER_MINUTE;
 
 function Results({ entry, isFromHistory, navigation }) {
   const { request, results, fetchedAt, timeZone, excludedCounts } = entry;
@@ -24,7 +21,7 @@ function Results({ entry, isFromHistory, navigation }) {
   const [selection, setSelection] = useState({ placeId: null, isOpen: false });
   const now = useNow();
 
-  const isPast = isFromHistory || now - Date.parse(request.createdAt) > MAX_FRESH_AGE_MS;
+  const isPast = isFromHistory || isOutdated(entry, now);
   const searchTime = { fetchedAt, timeZone, isPast };
   const startPoint = { source: request.startSource, lat: request.startLat, lon: request.startLon };
   const pins = sortPlaces(results, sortOrder).map((place, index) => ({

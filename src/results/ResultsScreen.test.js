@@ -66,6 +66,14 @@ test('results that stay on screen for over 15 minutes read as past', async () =>
   expect(screen.getByText('Was open until 22:00')).toBeOnTheScreen();
 });
 
+test('results read as past once one of their places has closed', async () => {
+  await showResults([{ closesAt: '2027-01-13T17:40:00+02:00' }]);
+
+  await advanceTime(9 * 60_000);
+
+  expect(screen.getByText('Was open until 17:40')).toBeOnTheScreen();
+});
+
 test('Walk there passes a typed start point as the origin', async () => {
   const { directions } = await showResults([{ lat: 60.165 }]);
   await pressButton(/^1\. Aalto/);

@@ -57,3 +57,5 @@ export function listExclusions(excludedCounts, isPast) {
 export function describePlaceType({ subcategory }) {
   return CATEGORIES[subcategory]?.label ?? capitalizeText(subcategory.replaceAll('_', ' '));
 }
+
+export const getEstimatePrefix = ({ walkSource }) => (walkSource === 'estimate' ? 'about ' : '');

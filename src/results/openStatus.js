@@ -10,6 +10,15 @@ import {
 /** @typedef {{fetchedAt: string, timeZone: string, isPast: boolean}} SearchTime */
 
 const SHORT_STAY_MIN = 60;
+const MAX_FRESH_AGE_MS = 15 * MS_PER_MINUTE;
+
+/** True once a search is 15 minutes old on the phone's clock, or one of its places has closed. */
+export function isOutdated({ request, results, fetchedAt }, now) {
+  const ageMs = now - Date.parse(request.createdAt);
+  const hasClosed = ({ closesAt }) =>
+    closesAt !== null && Date.parse(closesAt) <= Date.parse(fetchedAt) + ageMs;
+  return ageMs > MAX_FRESH_AGE_MS || results.some(hasClosed);
+}
 
 export function getArrivalTime(place, { fetchedAt }) {
   return Date.parse(fetchedAt) + place.walkMin * MS_PER_MINUTE;
@@ -19,6 +28,10 @@ function getStayMinutes(place, searchTime) {
   return Math.floor(
     (Date.parse(place.closesAt) - getArrivalTime(place, searchTime)) / MS_PER_MINUTE,
   );
+}
+
+function getStayTone(place, searchTime) {
+  return getStayMinutes(place, searchTime) < SHORT_STAY_MIN ? 'warning' : 'success';
 }
 
 function formatMoment(instant, timeZone, hasWeekday) {
@@ -32,7 +45,7 @@ function listOpenBadges(place, searchTime) {
   const closing = formatMoment(place.closesAt, timeZone, isOverDayAway);
   const status = {
     text: isPast ? `Was open until ${closing}` : `Open · closes ${closing}`,
-    tone: getStayMinutes(place, searchTime) < SHORT_STAY_MIN ? 'warning' : 'success',
+    tone: getStayTone(place, searchTime),
   };
   const warning = {
     text: isPast ? 'Closed before arrival' : 'Closes before you arrive',
@@ -49,10 +62,12 @@ function listClosedBadges(place, searchTime) {
   const opening = formatMoment(place.opensAt, timeZone, isOtherDay);
   const text = isPast ? `Was closed until ${opening}` : `Closed · opens ${opening}`;
   if (!place.isOpenOnArrival) return [{ text, tone: 'danger' }];
-  const arrivalTone = getStayMinutes(place, searchTime) < SHORT_STAY_MIN ? 'warning' : 'success';
   return [
     { text, tone: 'neutral' },
-    { text: isPast ? 'Was open on arrival' : 'Open when you arrive', tone: arrivalTone },
+    {
+      text: isPast ? 'Was open on arrival' : 'Open when you arrive',
+      tone: getStayTone(place, searchTime),
+    },
   ];
 }
 

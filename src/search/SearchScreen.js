@@ -33,7 +33,11 @@ export default function SearchScreen({ navigation }) {
       title="Nearfoot"
       accessory={<BalanceBadge onPress={() => navigation.navigate('Account')} />}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        aria-hidden={isSearching}
+        style={isSearching && styles.locked}
+        contentContainerStyle={styles.content}
+      >
         <StartPointSection />
         <CategoryPicker {...bindFilter('placeType')} />
         <WalkTimeCard {...bindFilter('maxWalkMin')} />
@@ -61,5 +65,6 @@ export default function SearchScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER },
+  locked: { pointerEvents: 'none', opacity: 0.6 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
 });

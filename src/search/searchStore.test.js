@@ -101,6 +101,24 @@ test('a stale balance of 0 does not block a search', async () => {
   expect(await runSearch()).toHaveProperty('entry');
 });
 
+test('a balance of 0 that cannot be confirmed does not block a search', async () => {
+  await writeRecord('quota', createQuota({ freeLeft: 0 }));
+  const { api, runSearch } = await launchStores();
+  api.getQuota.mockRejectedValue(new Error('timeout'));
+
+  expect(await runSearch()).toHaveProperty('entry');
+});
+
+test('a refresh and a retry share one refund', async () => {
+  const { api, runSearch, refreshQuota } = await launchStores();
+  api.searchPlaces.mockRejectedValueOnce(new Error('timeout'));
+  await runSearch();
+
+  await Promise.all([refreshQuota(), runSearch()]);
+
+  expect(api.refundSearch).toHaveBeenCalledTimes(1);
+});
+
 test('a 402 response asks for the Paywall with its balance', async () => {
   const { api, runSearch, getFreeLeft } = await launchStores();
   api.searchPlaces.mockRejectedValue(

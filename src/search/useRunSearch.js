@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePurchaseStore, useSearchStore } from '../appContext';
+import { usePurchaseStore, useSearchStore, useStartPointStore } from '../appContext';
 
 /** Returns a function that searches with the current filters, and opens Results or the Paywall. */
 export function useRunSearch() {
   const navigation = useNavigation();
   const { runSearch } = useSearchStore();
   const { openPaywall } = usePurchaseStore();
+  const { resumeLocation } = useStartPointStore();
 
   return async () => {
     const { entry, isExhausted } = await runSearch();
@@ -13,6 +14,9 @@ export function useRunSearch() {
       navigation.navigate('Search'); // Back leads to the filters even if the user changed tabs meanwhile.
       navigation.navigate('Results', { entry, isFromHistory: false });
     }
-    if (isExhausted) openPaywall();
+    if (isExhausted) {
+      resumeLocation(); // Search is then ready after the purchase.
+      openPaywall();
+    }
   };
 }

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   // The map takes the height that the screen has to spare.
   button: { flexGrow: 1 },
   map: { flexGrow: 1, minHeight: 92 },
-  card: { flexGrow: 1, paddingHorizontal: 0, overflow: 'hidden', pointerEvents: 'none' },
+  card: { flexGrow: 1, paddingHorizontal: 0, overflow: 'hidden' },
   summary: { paddingHorizontal: 14 },
 });

@@ -13,15 +13,20 @@ const SNAP_POINTS = ['74%', '100%'];
 const MIN_QUERY_LENGTH = 3;
 
 // The text lives inside the sheet: state from outside reaches it a render late and drops characters.
-function SheetContent({ onClose, ...actions }) {
+function SheetContent({ onType, onClose, ...actions }) {
   const [text, setText] = useState('');
   const insets = useSafeAreaInsets();
   const query = text.trim();
 
+  const handleChange = (nextText) => {
+    setText(nextText);
+    onType();
+  };
+
   return (
     <>
       <SheetHeader title="Start point" onClose={onClose} />
-      <PlaceField value={text} onChange={setText} />
+      <PlaceField value={text} onChange={handleChange} />
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: insets.bottom + GUTTER }}
@@ -60,6 +65,7 @@ export default function StartPointSheet({ onPickOnMap, onClose }) {
       <SheetContent
         onChoose={handleChoose}
         onLocate={handleLocate}
+        onType={() => setHasRequestedFix(false)}
         onPickOnMap={onPickOnMap}
         onClose={onClose}
       />

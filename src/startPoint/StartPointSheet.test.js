@@ -93,6 +93,18 @@ describe('current location', () => {
     expect(getButton(/^Start point: Current location/)).toBeOnTheScreen();
   });
 
+  test('a late fix does not discard typed text', async () => {
+    const { location } = await openSheet();
+    const resolveFix = deferNextCall(location.getFix);
+    await pressButton('Current location');
+    await typeText('central');
+
+    resolveFix({ fix: createFix() });
+    await advanceTime();
+
+    expect(screen.getByDisplayValue('central')).toBeOnTheScreen();
+  });
+
   test('an accuracy of 3,000 m warns and still allows a search', async () => {
     await openSheet(({ location }) =>
       location.getFix.mockResolvedValue({ fix: createFix({ accuracyM: 3000 }) }),

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SetOpenSheetCountContext } from './SheetProvider';
 import { colors, radii } from './theme';
 
-export const SHEET_TOP_MARGIN = 12;
+const SHEET_TOP_MARGIN = 12;
 
 // The library's own parts each announce themselves to screen readers as "Bottom Sheet".
 const Background = ({ style }) => <View style={[style, styles.background]} />;

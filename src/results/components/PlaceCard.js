@@ -8,7 +8,7 @@ import { colors } from '../../ui/theme';
 import { formatTime } from '../../ui/time';
 import Touchable from '../../ui/Touchable';
 import { useTextColumnStyle } from '../../ui/useTextColumnStyle';
-import { describePlaceType } from '../descriptions';
+import { describePlaceType, getEstimatePrefix } from '../descriptions';
 import { getArrivalTime, listStatusBadges } from '../openStatus';
 import StatusBadges from './StatusBadges';
 
@@ -26,7 +26,7 @@ function Rating({ place: { rating, ratingCount } }) {
 export default function PlaceCard({ place, number, searchTime, isSelected, onPress }) {
   const arrival = `${searchTime.isPast ? 'Arrival' : 'Arrive'} ${formatTime(getArrivalTime(place, searchTime), searchTime.timeZone)}`;
   const nameStyle = useTextColumnStyle(130);
-  const estimatePrefix = place.walkSource === 'estimate' ? 'about ' : '';
+  const estimatePrefix = getEstimatePrefix(place);
   const spokenParts = [
     `${number}. ${place.name}`,
     describePlaceType(place),

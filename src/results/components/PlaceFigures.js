@@ -6,6 +6,7 @@ import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import { colors } from '../../ui/theme';
 import { formatTime } from '../../ui/time';
+import { getEstimatePrefix } from '../descriptions';
 import { getArrivalTime } from '../openStatus';
 
 function Figure({ value, caption, hasStar }) {
@@ -27,12 +28,11 @@ function describeRating({ rating, ratingCount }) {
 }
 
 export default function PlaceFigures({ place, searchTime }) {
-  const estimatePrefix = place.walkSource === 'estimate' ? 'about ' : '';
   return (
     <Card style={styles.card}>
       <Row gap={0} canWrap style={styles.figures}>
         <Figure
-          value={`${estimatePrefix}${place.walkMin} min`}
+          value={`${getEstimatePrefix(place)}${place.walkMin} min`}
           caption={`${formatDistance(place.distanceM)} walk`}
         />
         <Figure

@@ -10,7 +10,7 @@ import { colors } from '../../ui/theme';
 
 export default function SearchAgainFooter({ request }) {
   const navigation = useNavigation();
-  const { updateFilters } = useSearchStore();
+  const { updateFilters, isSearching } = useSearchStore();
   const { restoreFromRequest } = useStartPointStore();
   const runSearch = useRunSearch();
   const isOffline = useIsOffline();
@@ -25,7 +25,12 @@ export default function SearchAgainFooter({ request }) {
 
   return (
     <Footer style={styles.footer}>
-      <Button icon="refresh" label="Search again" disabled={isOffline} onPress={searchAgain} />
+      <Button
+        icon="refresh"
+        label="Search again"
+        disabled={isOffline || isSearching}
+        onPress={searchAgain}
+      />
       <Text variant="caption" isCentered maxFontSizeMultiplier={1.3}>
         {isOffline ? "You're offline" : 'Uses 1 search'}
       </Text>

@@ -2,6 +2,7 @@ import { useIsOffline } from '../../api/useIsOffline';
 import { useSearchStore, useServices } from '../../appContext';
 import { formatDuration } from '../../ui/format';
 import Notice from '../../ui/Notice';
+import OfflineNotice from '../../ui/OfflineNotice';
 import { describeImpossibleFilter } from '../filters';
 
 function describeFailure({ code, retryAfterSeconds }, region) {
@@ -20,7 +21,7 @@ export default function SearchNotice() {
   const isOffline = useIsOffline();
   const filterWarning = describeImpossibleFilter(filters, coverage);
 
-  if (isOffline) return <Notice icon="cloud-offline-outline" message="You're offline" />;
+  if (isOffline) return <OfflineNotice />;
   if (failure) return <Notice tone="danger" message={describeFailure(failure, region)} />;
   return filterWarning && <Notice icon="funnel-outline" message={filterWarning} />;
 }

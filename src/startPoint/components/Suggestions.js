@@ -5,6 +5,7 @@ import { isInsideBounds, measureDistanceM } from '../../map/geometry';
 import { formatDistance } from '../../ui/format';
 import ListRow from '../../ui/ListRow';
 import Notice from '../../ui/Notice';
+import OfflineNotice from '../../ui/OfflineNotice';
 import SkeletonRows from '../../ui/SkeletonRows';
 import Text from '../../ui/Text';
 import { colors } from '../../ui/theme';
@@ -39,7 +40,7 @@ export default function Suggestions({ query, onChoose, onPickOnMap }) {
   const mapAction = { actionLabel: 'Pick on map', onAction: onPickOnMap };
 
   if (isOffline) {
-    return <Notice icon="cloud-offline-outline" message="Can't load suggestions" {...mapAction} />;
+    return <OfflineNotice message="Can't load suggestions" {...mapAction} />;
   }
   if (status === 'failed') {
     return <Notice message="Can't load suggestions" actionLabel="Retry" onAction={retryRequest} />;
