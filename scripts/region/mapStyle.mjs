@@ -6,13 +6,13 @@ const TRANSIT_COLOR = '#BCC5DB';
 const CULTURE_COLOR = '#CDB0D6';
 const CIVIC_COLOR = '#D3BE9C';
 
-/** Label classes with an icon, in rising priority. `icon` names a Maki icon. */
+/** Label classes with an icon, in rising priority. `icon` names a Maki icon. `minAreaM2` applies below zoom 17. */
 export const ICON_LABELS = {
   library: { icon: 'library', color: CULTURE_COLOR, minzoom: 16 },
   theatre: { icon: 'theatre', color: CULTURE_COLOR, minzoom: 16 },
   townhall: { icon: 'town-hall', color: CIVIC_COLOR, minzoom: 16 },
   museum: { icon: 'museum', color: CULTURE_COLOR, minzoom: 15 },
-  worship: { icon: 'place-of-worship', color: CIVIC_COLOR, minzoom: 15 },
+  worship: { icon: 'place-of-worship', color: CIVIC_COLOR, minzoom: 15, minAreaM2: 1200 },
   metro: { icon: 'rail-metro', color: TRANSIT_COLOR, minzoom: 15 },
   station: { icon: 'rail', color: '#DCE2F0', minzoom: 13 },
 };
@@ -74,10 +74,8 @@ function createStreetLabel(classes, minzoom, color) {
   return { ...label, source: 'streets', filter: selectFeatures('street', ...classes) };
 }
 
-function createParkLabel() {
-  const label = createLabel('park', 14, '#7CC79F');
-  const minAreaM2 = ['step', ['zoom'], 60000, 15, 12000, 16, 1500];
-  return { ...label, filter: [...label.filter, ['>', ['get', 'areaM2'], minAreaM2]] };
+function requireArea(minAreaM2, label) {
+  return { ...label, filter: [...label.filter, ['>=', ['get', 'areaM2'], minAreaM2]] };
 }
 
 const GROUND_LAYERS = [
@@ -120,7 +118,7 @@ const BORDER_LAYERS = [
 
 const LABEL_LAYERS = [
   createLabel('square', 16, '#A8A8B3', { 'text-font': ['Inter500'] }),
-  createParkLabel(),
+  requireArea(['step', ['zoom'], 60000, 15, 12000, 16, 1500], createLabel('park', 14, '#7CC79F')),
   {
     ...createLabel('district', 12, '#8F96A8', {
       'text-size': scaleByZoom(13, 9, 15, 11.5),
@@ -129,12 +127,15 @@ const LABEL_LAYERS = [
     }),
     maxzoom: 15.5,
   },
-  ...Object.entries(ICON_LABELS).map(([className, { color, minzoom }]) =>
-    createLabel(className, minzoom, color, {
-      'icon-image': className,
-      'text-anchor': 'top',
-      'text-offset': [0, 1.05],
-    }),
+  ...Object.entries(ICON_LABELS).map(([className, { color, minzoom, minAreaM2 = 0 }]) =>
+    requireArea(
+      ['step', ['zoom'], minAreaM2, 17, 0],
+      createLabel(className, minzoom, color, {
+        'icon-image': className,
+        'text-anchor': 'top',
+        'text-offset': [0, 1.05],
+      }),
+    ),
   ),
   { ...createLabel('city', 0, '#E4E7EF', { 'text-size': 13 }), maxzoom: 12.5 },
 ];
