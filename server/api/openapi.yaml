@@ -178,7 +178,7 @@ components:
       description: >-
         400 `invalid_request` names the field and the value. Also 404 `not_found`,
         405 `method_not_allowed`, 413 and 414 `request_too_large`, 429 `rate_limited` with a
-        Retry-After header, 500 `internal_error` and 504 `timeout`.
+        Retry-After header, 500 `internal_error`, 503 `overloaded` and 504 `timeout`.
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
@@ -430,6 +430,7 @@ components:
               rate_limited,
               internal_error,
               billing_unavailable,
+              overloaded,
               timeout,
             ]
         message: { type: string }

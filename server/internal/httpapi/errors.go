@@ -42,6 +42,7 @@ var publicErrors = []struct {
 	{quota.ErrDuplicateRequest, http.StatusConflict, api.ErrorCodeDuplicateRequest},
 	{quota.ErrPurchaseRejected, http.StatusUnprocessableEntity, api.ErrorCodePurchaseRejected},
 	{quota.ErrBillingUnavailable, http.StatusServiceUnavailable, api.ErrorCodeBillingUnavailable},
+	{quota.ErrOverloaded, http.StatusServiceUnavailable, api.ErrorCodeOverloaded},
 	{context.DeadlineExceeded, http.StatusGatewayTimeout, api.ErrorCodeTimeout},
 	{context.Canceled, statusClientClosedRequest, api.ErrorCodeTimeout},
 }

@@ -2,6 +2,8 @@ package quota_test
 
 import (
 	"context"
+	"strconv"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -42,6 +44,23 @@ func TestRepeatOfLastSearchIsDuplicateRatherThanExhausted(t *testing.T) {
 	requestIDs := user.deductSearches(5)
 
 	assert.ErrorIs(t, user.deductSearch(requestIDs[4]), quota.ErrDuplicateRequest)
+}
+
+func TestFailedDeductionDoesNotAffectConcurrentOnes(t *testing.T) {
+	user := newInstall(t)
+	user.creditPurchases(subscriptionID)
+
+	var deductions sync.WaitGroup
+	for index := range 50 {
+		deductions.Go(func() {
+			if err := user.deductSearch(strconv.Itoa(index / 2)); err != nil {
+				assert.ErrorIs(t, err, quota.ErrDuplicateRequest)
+			}
+		})
+	}
+	deductions.Wait()
+
+	assert.Equal(t, balance{monthly: 10}, user.getBalance())
 }
 
 func TestDisconnectedClientIsNotCharged(t *testing.T) {

@@ -35,7 +35,7 @@ type Options struct {
 // Service owns the quota database. It is safe for concurrent use.
 type Service struct {
 	options Options
-	db      *gorm.DB
+	writer  *batchWriter
 	pool    *sql.DB
 }
 
@@ -57,7 +57,7 @@ func OpenService(ctx context.Context, path string, options Options) (*Service, e
 	if err := migrateDatabase(ctx, pool); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate quota database %q: %w", path, err), pool.Close())
 	}
-	return &Service{options, db, pool}, nil
+	return &Service{options, newBatchWriter(db), pool}, nil
 }
 
 func migrateDatabase(ctx context.Context, pool *sql.DB) error {
@@ -82,7 +82,8 @@ func (s *Service) GetQuota(ctx context.Context, installID string) (Quota, error)
 	return s.runTransaction(ctx, installID, func(*transaction, *Quota) error { return nil })
 }
 
-// runTransaction renews the quota of installID and applies change to it in one transaction.
+// runTransaction renews the quota of installID and applies change to it in one transaction, which rolls
+// back if ctx is done by then.
 //
 // The store is never called while the database is locked. A transaction that finds an ended period
 // rolls back, and runs again once the store has answered.
@@ -92,9 +93,7 @@ func (s *Service) runTransaction(
 	renewals := map[string]renewal{}
 	for {
 		var quota Quota
-		// The driver starts a goroutine for each cancellable statement, which costs more than these
-		// statements do. ctx is checked once instead, as the last step before the commit.
-		err := s.db.WithContext(context.WithoutCancel(ctx)).Transaction(func(db *gorm.DB) (err error) {
+		err := s.writer.runTransaction(func(db *gorm.DB) (err error) {
 			tx := &transaction{db: db, now: s.options.Now().UTC(), renewals: renewals}
 			if quota, err = tx.loadQuota(installID); err != nil {
 				return err

@@ -1,0 +1,93 @@
+package quota
+
+import (
+	"cmp"
+	"errors"
+
+	"gorm.io/gorm"
+)
+
+const (
+	maxQueueLength = 1024
+	maxBatchSize   = 64
+)
+
+var (
+	// ErrOverloaded means that the request was rejected before it changed anything.
+	ErrOverloaded = errors.New("too many requests are waiting for the quota database")
+
+	errBatchPanicked = errors.New("a transaction of the same batch panicked")
+)
+
+// batchWriter lets concurrent transactions share one commit, because syncing the disk takes far longer
+// than their statements. No caller returns before that commit is durable.
+type batchWriter struct {
+	db    *gorm.DB
+	queue chan *queuedTransaction
+	// writeLock is a channel so that a caller can wait for it and for its result at once.
+	writeLock chan struct{}
+}
+
+type queuedTransaction struct {
+	execute func(*gorm.DB) error
+	err     error
+	done    chan struct{}
+}
+
+func newBatchWriter(db *gorm.DB) *batchWriter {
+	return &batchWriter{db, make(chan *queuedTransaction, maxQueueLength), make(chan struct{}, 1)}
+}
+
+// runTransaction commits the changes of execute unless it returns an error. The caller that gets the
+// lock runs the transactions of all that are waiting.
+func (w *batchWriter) runTransaction(execute func(*gorm.DB) error) error {
+	queued := &queuedTransaction{execute: execute, done: make(chan struct{})}
+	select {
+	case w.queue <- queued:
+	default:
+		return ErrOverloaded
+	}
+	for {
+		select {
+		case <-queued.done:
+			return queued.err
+		case w.writeLock <- struct{}{}:
+			w.commitBatchAndUnlock()
+		}
+	}
+}
+
+func (w *batchWriter) commitBatchAndUnlock() {
+	batch := make([]*queuedTransaction, min(len(w.queue), maxBatchSize))
+	for index := range batch {
+		batch[index] = <-w.queue
+	}
+	commitErr := errBatchPanicked
+	defer func() {
+		for _, queued := range batch {
+			queued.err = cmp.Or(commitErr, queued.err)
+			close(queued.done)
+		}
+		<-w.writeLock
+	}()
+	if len(batch) > 0 {
+		commitErr = w.db.Transaction(func(db *gorm.DB) error { return executeBatch(db, batch) })
+	}
+}
+
+// executeBatch gives each transaction a savepoint, so that its error undoes only its own changes.
+func executeBatch(db *gorm.DB, batch []*queuedTransaction) error {
+	for _, queued := range batch {
+		if err := db.Exec("SAVEPOINT queued").Error; err != nil {
+			return err
+		}
+		statement := "RELEASE queued"
+		if queued.err = queued.execute(db); queued.err != nil {
+			statement = "ROLLBACK TO queued; RELEASE queued"
+		}
+		if err := db.Exec(statement).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
