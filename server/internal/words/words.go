@@ -40,7 +40,7 @@ func SplitText(text string) []string {
 	var spaced strings.Builder
 	previousClass := classSeparator
 	for _, r := range letterReplacer.Replace(strings.ToLower(norm.NFKD.String(text))) {
-		if unicode.In(r, unicode.Mark, unicode.Cf) {
+		if r > unicode.MaxASCII && unicode.In(r, unicode.Mark, unicode.Cf) {
 			continue
 		}
 		class := classifyRune(r)
