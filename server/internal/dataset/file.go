@@ -5,6 +5,7 @@ import (
 	_ "embed"
 	"errors"
 	"fmt"
+	"runtime"
 
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
@@ -15,6 +16,7 @@ import (
 const (
 	formatVersion   = 1
 	insertBatchSize = 100
+	readBatchSize   = 2000
 )
 
 //go:embed schema.sql
@@ -72,12 +74,23 @@ func readTables(db *gorm.DB) (*Dataset, error) {
 	return data, reads.Wait()
 }
 
-// readRows loads a whole table into a slice with no spare capacity.
+// readRows loads a whole table, several rowid ranges at a time. The rowids run from 1 with no gap.
 func readRows[Row any](db *gorm.DB, rows *[]Row) error {
 	var rowCount int64
 	if err := db.Model(rows).Count(&rowCount).Error; err != nil {
 		return err
 	}
-	*rows = make([]Row, 0, rowCount)
-	return db.Find(rows).Error
+	*rows = make([]Row, rowCount)
+
+	var reads errgroup.Group
+	reads.SetLimit(runtime.GOMAXPROCS(0))
+	for offset := 0; offset < len(*rows); offset += readBatchSize {
+		reads.Go(func() error {
+			batch := make([]Row, 0, readBatchSize)
+			err := db.Where("rowid > ?", offset).Order("rowid").Limit(readBatchSize).Find(&batch).Error
+			copy((*rows)[offset:], batch)
+			return err
+		})
+	}
+	return reads.Wait()
 }
