@@ -52,7 +52,7 @@ var labelRules = []tagRule{
 	{"park", "leisure", []string{"park", "garden"}},
 }
 
-// landmarkRules label only the elements that have a Wikidata entry.
+// landmarkRules label only notable elements.
 var landmarkRules = []tagRule{
 	{"museum", "tourism", []string{"museum"}},
 	{"theatre", "amenity", []string{"theatre", "arts_centre"}},
@@ -72,7 +72,7 @@ func findClass(rules []tagRule, tags osmfile.Tags) string {
 }
 
 func findLandmarkClass(tags osmfile.Tags) string {
-	if !tags.IsSet("wikidata") && !tags.IsSet("wikipedia") {
+	if !tags.IsNotable() {
 		return ""
 	}
 	return findClass(landmarkRules, tags)

@@ -45,6 +45,11 @@ func (t Tags) IsSet(key string) bool {
 	return !t.HasValue(key, "", "no")
 }
 
+// IsNotable reports whether the element has a Wikidata or Wikipedia entry.
+func (t Tags) IsNotable() bool {
+	return t.IsSet("wikidata") || t.IsSet("wikipedia")
+}
+
 // IsUnderground is false for a tunnel with no negative layer, which is a passage at street level.
 func (t Tags) IsUnderground() bool {
 	return t.HasValue("location", "underground") ||

@@ -117,7 +117,7 @@ func (b *gazetteerBuilder) createNamedFeature(group elementGroup) dataset.Featur
 		Label:     names[0],
 		Address:   formatAddress(tags, b.countryCode),
 		Keywords:  getKeywords(tags),
-		IsNotable: tags.IsSet("wikidata") || tags.IsSet("wikipedia"),
+		IsNotable: tags.IsNotable(),
 		IsArea:    largest.IsClosed,
 	}
 	if len(names) > 1 {
