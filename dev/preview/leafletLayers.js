@@ -17,7 +17,7 @@ export function createTileLayer(tileFiles, { minZoom, maxZoom }) {
   return layer.on('tileload tileerror', ({ tile }) => URL.revokeObjectURL(tile.src));
 }
 
-function createMarker({ point, image, label, zIndex, onPress }) {
+function createMarker({ point, image, label, zIndex = 0, onPress }) {
   const { uri, width, height } = Asset.fromModule(image);
   const iconOptions = { iconUrl: uri, iconSize: [width, height] };
   return marker(convertToLatLng(point), {

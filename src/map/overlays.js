@@ -1,7 +1,7 @@
 import { colors } from '../ui/theme';
 import { PIN_IMAGES, SELECTED_PIN_IMAGES, START_IMAGE } from './markerImages';
 
-/** @typedef {{id: string, point: object, image: number, label: string, zIndex: number, onPress?: Function}} MapMarker */
+/** @typedef {{id: string, point: object, image: number, label: string, zIndex?: number, onPress?: Function}} MapMarker */
 /** @typedef {{id: string, points: object[], color: string, width: number}} MapLine */
 
 const SELECTED_Z_INDEX = 100;
