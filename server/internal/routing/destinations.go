@@ -3,14 +3,11 @@ package routing
 import (
 	"context"
 	"errors"
-	"slices"
+	"math"
 
 	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/geo"
 )
-
-const typicalRouteLength = 32
 
 // ErrStartOffNetwork means that no walk can be routed from the start.
 var ErrStartOffNetwork = errors.New("start is over 200 m from the walking graph")
@@ -19,9 +16,9 @@ var ErrStartOffNetwork = errors.New("start is over 200 m from the walking graph"
 type Destinations struct {
 	network *Network
 	snaps   []snap
-	// edgesByVertex holds the last leg of each walk. The target of such an edge is a destination index.
-	edgesByVertex map[int32][]edge
-	// hasDestination holds the keys of edgesByVertex, and spares most vertices a map lookup.
+	// lastStepsByJunction holds the walks from a junction to the destinations on its paths.
+	lastStepsByJunction map[int32][]step
+	// hasDestination holds the keys of lastStepsByJunction, and spares most junctions a map lookup.
 	hasDestination bitset.BitSet
 }
 
@@ -36,17 +33,17 @@ type Walk struct {
 
 // SnapDestinations connects points to the network. A point over 200 m from it is never reached.
 func (n *Network) SnapDestinations(points []orb.Point) *Destinations {
-	destinations := &Destinations{network: n, snaps: make([]snap, len(points)), edgesByVertex: map[int32][]edge{}}
+	destinations := &Destinations{network: n, snaps: make([]snap, len(points)), lastStepsByJunction: map[int32][]step{}}
 	for index, point := range points {
 		snapped, isSnapped := n.snapPoint(point)
 		if !isSnapped {
 			continue
 		}
 		destinations.snaps[index] = snapped
-		for _, leg := range n.listSnapEdges(snapped) {
-			lastLeg := edge{int32(index), leg.lengthM}
-			destinations.edgesByVertex[leg.target] = append(destinations.edgesByVertex[leg.target], lastLeg)
-			destinations.hasDestination.Set(uint(leg.target))
+		for _, leg := range n.listLegs(snapped) {
+			lastStep := step{leg.lengthM, leg.junction, int32(index)}
+			destinations.lastStepsByJunction[leg.junction] = append(destinations.lastStepsByJunction[leg.junction], lastStep)
+			destinations.hasDestination.Set(uint(leg.junction))
 		}
 	}
 	return destinations
@@ -75,22 +72,21 @@ func (d *Destinations) VisitWalks(
 	}
 }
 
-// seedTree queues both ends of the segment of origin, and the destinations beside that segment.
-func (d *Destinations) seedTree(tree *pathTree, origin snap) {
-	firstLegs := d.network.listSnapEdges(origin)
-	for _, leg := range firstLegs {
-		tree.relaxVertex(leg.target, noIndex, leg.lengthM)
-		tree.queue.pushStep(step{leg.lengthM, leg.target, noIndex})
+// seedTree queues both ends of the path of origin, and the destinations on that path.
+func (d *Destinations) seedTree(tree *searchTree, origin snap) {
+	legs := d.network.listLegs(origin)
+	for _, leg := range legs {
+		tree.relaxJunction(leg.junction, label{leg.lengthM, noIndex})
 	}
-	for _, leg := range d.edgesByVertex[firstLegs[0].target] {
-		if end := d.snaps[leg.target]; end.segmentIndex == origin.segmentIndex {
-			distanceM := origin.distanceM + geo.Distance(origin.onSegment, end.onSegment) + end.distanceM
-			tree.queue.pushStep(step{float32(distanceM), noIndex, leg.target})
+	for _, lastStep := range d.lastStepsByJunction[legs[0].junction] {
+		if end := d.snaps[lastStep.destination]; end.pathIndex == origin.pathIndex {
+			distanceM := origin.distanceM + math.Abs(end.offsetM-origin.offsetM) + end.distanceM
+			tree.queue.pushStep(step{float32(distanceM), noIndex, lastStep.destination})
 		}
 	}
 }
 
-func (d *Destinations) growTree(tree *pathTree, origin snap, limitM float64, visit func(Walk) float64) {
+func (d *Destinations) growTree(tree *searchTree, origin snap, limitM float64, visit func(Walk) float64) {
 	isVisited := map[int32]bool{}
 	for len(tree.queue) > 0 && len(isVisited) < len(d.snaps) {
 		next := tree.queue.popStep()
@@ -98,57 +94,32 @@ func (d *Destinations) growTree(tree *pathTree, origin snap, limitM float64, vis
 		case float64(next.distanceM) > limitM:
 			return
 		case next.destination == noIndex:
-			d.expandVertex(tree, next)
+			d.expandJunction(tree, next)
 		case !isVisited[next.destination]:
 			isVisited[next.destination] = true
 			limitM = visit(Walk{
 				DestinationIndex: int(next.destination),
 				DistanceM:        float64(next.distanceM),
-				TraceRoute:       func() orb.LineString { return d.traceRoute(tree, origin, next) },
+				TraceRoute: func() orb.LineString {
+					return d.network.traceRoute(tree, origin, d.snaps[next.destination], next.junction)
+				},
 			})
 		}
 	}
 }
 
-func (d *Destinations) expandVertex(tree *pathTree, current step) {
-	if current.distanceM > tree.labels[current.vertex].distanceM {
+func (d *Destinations) expandJunction(tree *searchTree, current step) {
+	if current.distanceM > tree.labels[current.junction].distanceM {
 		return // A shorter walk superseded this queue entry.
 	}
-	for _, leg := range d.network.getEdges(current.vertex) {
-		d.followEdge(tree, current.vertex, leg)
+	for _, edge := range d.network.edgesByJunction.GetValues(current.junction) {
+		tree.relaxJunction(edge.target, label{current.distanceM + edge.lengthM, edge.pathIndex})
 	}
-	if !d.hasDestination.Test(uint(current.vertex)) {
+	if !d.hasDestination.Test(uint(current.junction)) {
 		return
 	}
-	for _, leg := range d.edgesByVertex[current.vertex] {
-		tree.queue.pushStep(step{current.distanceM + leg.lengthM, current.vertex, leg.target})
+	for _, lastStep := range d.lastStepsByJunction[current.junction] {
+		lastStep.distanceM += current.distanceM
+		tree.queue.pushStep(lastStep)
 	}
-}
-
-// followEdge relaxes leg and the degree-2 vertices after it. Only a junction or destination is queued.
-func (d *Destinations) followEdge(tree *pathTree, source int32, leg edge) {
-	distanceM := tree.labels[source].distanceM + leg.lengthM
-	for tree.relaxVertex(leg.target, source, distanceM) {
-		edges := d.network.getEdges(leg.target)
-		if len(edges) != 2 || d.hasDestination.Test(uint(leg.target)) {
-			tree.queue.pushStep(step{distanceM, leg.target, noIndex})
-			return
-		}
-		nextEdge := edges[0]
-		if nextEdge.target == source {
-			nextEdge = edges[1]
-		}
-		source, leg, distanceM = leg.target, nextEdge, distanceM+nextEdge.lengthM
-	}
-}
-
-func (d *Destinations) traceRoute(tree *pathTree, origin snap, last step) orb.LineString {
-	end := d.snaps[last.destination]
-	route := append(make(orb.LineString, 0, typicalRouteLength), end.origin, end.onSegment)
-	for vertex := last.vertex; vertex != noIndex; vertex = tree.labels[vertex].parent {
-		route = append(route, d.network.graph.Vertices[vertex])
-	}
-	route = append(route, origin.onSegment, origin.origin)
-	route.Reverse()
-	return slices.Compact(route)
 }

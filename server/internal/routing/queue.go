@@ -1,11 +1,11 @@
 package routing
 
-// step is a walk that ends at a vertex or, past that vertex, at a destination.
+// step is a walk that ends at a junction or, past that junction, at a destination.
 type step struct {
 	distanceM float32
-	// vertex is noIndex for a walk along the segment of the start.
-	vertex int32
-	// destination is noIndex for a walk that ends at vertex.
+	// junction is noIndex for a walk to a destination on the path of the start.
+	junction int32
+	// destination is noIndex for a walk that ends at junction.
 	destination int32
 }
 

@@ -6,7 +6,6 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
 
-	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/spatial"
 	"nearfoot/server/internal/unionfind"
 )
@@ -23,76 +22,98 @@ const (
 	snapCellDegrees        = 0.0005
 )
 
-// snap connects a point to the nearest point of a segment.
+// snap connects a point to the nearest point of a path.
 type snap struct {
-	origin       orb.Point
-	onSegment    orb.Point
-	segmentIndex int
-	distanceM    float64
+	origin, onPath orb.Point
+	distanceM      float64
+	pathIndex      int32
+	// nextPointIndex refers to the first point of the path after onPath.
+	nextPointIndex int32
+	// offsetM is the length of the path before onPath.
+	offsetM float64
 }
 
-// measureComponents returns the length of the connected component of each segment, and the longest.
-func measureComponents(graph dataset.Graph, lengthsM []float32) (componentLengthsM []float32, longestM float32) {
-	components := unionfind.New(len(graph.Vertices))
-	for _, segment := range graph.Segments {
-		components.Merge(segment.From, segment.To)
+// leg is a walk between a snapped point and an end of its path.
+type leg struct {
+	junction int32
+	lengthM  float32
+}
+
+// measureComponents returns the length of the connected component of each path, and the longest.
+func (g *pathGraph) measureComponents() (componentLengthsM []float32, longestM float32) {
+	components := unionfind.New(g.junctionCount)
+	for _, path := range g.paths {
+		components.Merge(path.from, path.to)
 	}
-	lengthsByRootM := make([]float32, len(graph.Vertices))
-	for index, segment := range graph.Segments {
+	lengthsByRootM := make([]float32, g.junctionCount)
+	for _, path := range g.paths {
 		// A station with no mapped exit has kilometers of platforms and passages, and is still a fragment.
-		if root := components.FindRoot(segment.From); !segment.IsPlatform && !segment.IsUnderground {
-			lengthsByRootM[root] += lengthsM[index]
+		if root := components.FindRoot(path.from); !path.isPlatform && !path.isUnderground {
+			lengthsByRootM[root] += path.lengthM
 			longestM = max(longestM, lengthsByRootM[root])
 		}
 	}
-	componentLengthsM = make([]float32, len(graph.Segments))
-	for index, segment := range graph.Segments {
-		componentLengthsM[index] = lengthsByRootM[components.FindRoot(segment.From)]
+	componentLengthsM = make([]float32, len(g.paths))
+	for index, path := range g.paths {
+		componentLengthsM[index] = lengthsByRootM[components.FindRoot(path.from)]
 	}
 	return componentLengthsM, longestM
 }
 
 // indexSnapSegments indexes the segments that are above ground and not in a small disconnected fragment.
-func (n *Network) indexSnapSegments(lengthsM []float32) {
-	componentLengthsM, longestM := measureComponents(n.graph, lengthsM)
+func (n *Network) indexSnapSegments() {
+	componentLengthsM, longestM := n.measureComponents()
 	n.snapGrid = spatial.NewGrid(snapCellDegrees)
-	for index, segment := range n.graph.Segments {
-		if componentLengthsM[index] >= min(minComponentLengthM, longestM) && !segment.IsUnderground {
-			n.snapGrid.Insert(index, n.graph.Vertices[segment.From].Bound().Extend(n.graph.Vertices[segment.To]))
-			n.isMinorSegment.SetTo(uint(index), componentLengthsM[index] < longestM*minorComponentShare)
+	for pathIndex, path := range n.paths {
+		if path.isUnderground || componentLengthsM[pathIndex] < min(minComponentLengthM, longestM) {
+			continue
+		}
+		n.isMinorPath.SetTo(uint(pathIndex), componentLengthsM[pathIndex] < longestM*minorComponentShare)
+		for pointIndex := path.startIndex + 1; pointIndex < path.endIndex; pointIndex++ {
+			n.snapGrid.Insert(int(pointIndex), n.points[pointIndex-1].Bound().Extend(n.points[pointIndex]))
 		}
 	}
 }
 
 // snapPoint returns false when point is over maxSnapDistanceM from the network.
 func (n *Network) snapPoint(point orb.Point) (snap, bool) {
-	var best snap
-	bestCostM := math.Inf(1)
-	for _, radiusM := range []float64{typicalSnapDistanceM, maxSnapDistanceM} {
-		for index := range n.snapGrid.FindNear(point, radiusM) {
-			segment := n.graph.Segments[index]
-			onSegment := spatial.FindNearestOnSegment(n.graph.Vertices[segment.From], n.graph.Vertices[segment.To], point)
-			distanceM := geo.Distance(point, onSegment)
-			costM := distanceM
-			if n.isMinorSegment.Test(uint(index)) {
-				costM += minorComponentPenaltyM
-			}
-			if distanceM <= radiusM && costM < bestCostM {
-				best, bestCostM = snap{point, onSegment, index, distanceM}, costM
-			}
-		}
-		if bestCostM <= radiusM {
-			break
-		}
+	best, costM := n.findMinCostSnap(point, typicalSnapDistanceM)
+	if costM > typicalSnapDistanceM {
+		best, costM = n.findMinCostSnap(point, maxSnapDistanceM)
 	}
-	return best, !math.IsInf(bestCostM, 1)
+	if math.IsInf(costM, 1) {
+		return snap{}, false
+	}
+	pointsBefore := n.points[n.paths[best.pathIndex].startIndex:best.nextPointIndex]
+	best.offsetM = geo.Length(pointsBefore) + geo.Distance(n.points[best.nextPointIndex-1], best.onPath)
+	return best, true
 }
 
-// listSnapEdges returns the walks between the origin of a snap and the two ends of its segment.
-func (n *Network) listSnapEdges(s snap) [2]edge {
-	createEdge := func(vertex int32) edge {
-		return edge{vertex, float32(s.distanceM + geo.Distance(s.onSegment, n.graph.Vertices[vertex]))}
+// findMinCostSnap leaves offsetM unset. The cost is infinite when no segment is within radiusM.
+func (n *Network) findMinCostSnap(point orb.Point, radiusM float64) (best snap, bestCostM float64) {
+	bestCostM = math.Inf(1)
+	for pointIndex := range n.snapGrid.FindNear(point, radiusM) {
+		onPath := spatial.FindNearestOnSegment(n.points[pointIndex-1], n.points[pointIndex], point)
+		distanceM, pathIndex := geo.Distance(point, onPath), n.pathIndexes[pointIndex]
+		costM := distanceM
+		if n.isMinorPath.Test(uint(pathIndex)) {
+			costM += minorComponentPenaltyM
+		}
+		if distanceM <= radiusM && costM < bestCostM {
+			bestCostM = costM
+			best = snap{
+				origin: point, onPath: onPath, distanceM: distanceM, pathIndex: pathIndex, nextPointIndex: int32(pointIndex),
+			}
+		}
 	}
-	segment := n.graph.Segments[s.segmentIndex]
-	return [2]edge{createEdge(segment.From), createEdge(segment.To)}
+	return best, bestCostM
+}
+
+// listLegs returns the legs from the origin of s to the first and to the last junction of its path.
+func (n *Network) listLegs(s snap) [2]leg {
+	path := n.paths[s.pathIndex]
+	return [2]leg{
+		{path.from, float32(s.distanceM + s.offsetM)},
+		{path.to, float32(s.distanceM + max(0, float64(path.lengthM)-s.offsetM))},
+	}
 }

@@ -3,40 +3,44 @@ package routing
 import (
 	"math"
 	"slices"
+
+	"github.com/paulmach/orb"
 )
 
-// pathTree is the state of one run of Dijkstra's algorithm. It is reused, and a reset costs time in
-// proportion to the vertices that the run reached.
-type pathTree struct {
-	labels  []label
-	reached []int32
-	queue   stepQueue
+// searchTree is the state of one run of Dijkstra's algorithm. It is reused, and a reset costs time in
+// proportion to the junctions that the run reached.
+type searchTree struct {
+	labels      []label
+	reached     []int32
+	queue       stepQueue
+	routeBuffer orb.LineString
 }
 
+// label describes the shortest known walk to a junction.
 type label struct {
 	distanceM float32
-	parent    int32
+	// lastPathIndex is noIndex for a walk that stays on the path of the start.
+	lastPathIndex int32
 }
 
 var unreachedLabel = label{distanceM: math.MaxFloat32}
 
-func newPathTree(vertexCount int) *pathTree {
-	return &pathTree{labels: slices.Repeat([]label{unreachedLabel}, vertexCount)}
+func newSearchTree(junctionCount int) *searchTree {
+	return &searchTree{labels: slices.Repeat([]label{unreachedLabel}, junctionCount)}
 }
 
-// relaxVertex records a walk to vertex through parent, and returns true, if it is the shortest so far.
-func (t *pathTree) relaxVertex(vertex, parent int32, distanceM float32) bool {
-	if distanceM >= t.labels[vertex].distanceM {
-		return false
+// relaxJunction records and queues a walk to junction if it is the shortest so far.
+func (t *searchTree) relaxJunction(junction int32, walk label) {
+	if walk.distanceM < t.labels[junction].distanceM {
+		t.reached = append(t.reached, junction)
+		t.labels[junction] = walk
+		t.queue.pushStep(step{walk.distanceM, junction, noIndex})
 	}
-	t.reached = append(t.reached, vertex)
-	t.labels[vertex] = label{distanceM, parent}
-	return true
 }
 
-func (t *pathTree) reset() {
-	for _, vertex := range t.reached {
-		t.labels[vertex] = unreachedLabel
+func (t *searchTree) reset() {
+	for _, junction := range t.reached {
+		t.labels[junction] = unreachedLabel
 	}
 	t.reached, t.queue = t.reached[:0], t.queue[:0]
 }

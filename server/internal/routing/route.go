@@ -1,0 +1,53 @@
+package routing
+
+import (
+	"slices"
+
+	"github.com/paulmach/orb"
+)
+
+// traceRoute returns the course of the walk that tree holds from start, through lastJunction, to end.
+// lastJunction is noIndex for a walk that stays on one path.
+func (n *Network) traceRoute(tree *searchTree, start, end snap, lastJunction int32) orb.LineString {
+	// The labels lead backwards, so the route is built from end to start.
+	route := append(tree.routeBuffer[:0], end.origin, end.onPath)
+	if lastJunction == noIndex {
+		route = n.appendPoints(route, end.nextPointIndex, start.nextPointIndex)
+	} else {
+		junction := lastJunction
+		route = n.appendPoints(route, end.nextPointIndex, n.getLegBoundary(end, junction))
+		for tree.labels[junction].lastPathIndex != noIndex {
+			if path := n.paths[tree.labels[junction].lastPathIndex]; path.from == junction {
+				route, junction = n.appendPoints(route, path.startIndex, path.endIndex), path.to
+			} else {
+				route, junction = n.appendPoints(route, path.endIndex, path.startIndex), path.from
+			}
+		}
+		route = n.appendPoints(route, n.getLegBoundary(start, junction), start.nextPointIndex)
+	}
+	route = append(route, start.onPath, start.origin)
+	route.Reverse()
+	tree.routeBuffer = route
+	return slices.Clone(slices.Compact(route))
+}
+
+// getLegBoundary returns the startIndex or endIndex of the path of s, whichever is at junction. On a
+// path that returns to its first junction, it is the nearer one.
+func (n *Network) getLegBoundary(s snap, junction int32) int32 {
+	path := n.paths[s.pathIndex]
+	if path.from == junction && (path.to != junction || s.offsetM < float64(path.lengthM)/2) {
+		return path.startIndex
+	}
+	return path.endIndex
+}
+
+// appendPoints appends points[fromIndex:toIndex], or points[toIndex:fromIndex] in reverse order.
+func (n *Network) appendPoints(route orb.LineString, fromIndex, toIndex int32) orb.LineString {
+	if fromIndex <= toIndex {
+		return append(route, n.points[fromIndex:toIndex]...)
+	}
+	for _, point := range slices.Backward(n.points[toIndex:fromIndex]) {
+		route = append(route, point)
+	}
+	return route
+}
