@@ -68,8 +68,8 @@ func (c *Calendar) GetWeek(now time.Time) *Week {
 	return week
 }
 
-func (w *Week) getDay(dayOffset int) calendarDay {
-	return w.days[dayOffset-firstDayOffset]
+func (w *Week) getDay(dayOffset int) *calendarDay {
+	return &w.days[dayOffset-firstDayOffset]
 }
 
 // getInstant converts wall-clock minutes from today's midnight to a point in time.

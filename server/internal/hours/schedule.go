@@ -36,9 +36,10 @@ func (s span) shiftDays(dayCount int) span {
 	return span{s.start + dayCount*minutesPerDay, s.end + dayCount*minutesPerDay}
 }
 
-// listSpans returns the sorted, disjoint spans that start on the day dayOffset days from today.
-func (s *Schedule) listSpans(week *Week, dayOffset int) []span {
-	var spans []span
+// listSpans returns the sorted, disjoint spans that start on the day dayOffset days from today. It
+// overwrites buffer to save an allocation.
+func (s *Schedule) listSpans(week *Week, dayOffset int, buffer []span) []span {
+	spans := buffer[:0]
 	for _, rule := range s.rules {
 		switch {
 		case rule.isClosed && len(rule.spans) > 0:

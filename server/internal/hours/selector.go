@@ -39,7 +39,7 @@ func (s selector) isEmpty() bool {
 	return !s.hasDays() && len(s.dateRanges) == 0
 }
 
-func (s selector) matchesDay(day calendarDay) bool {
+func (s selector) matchesDay(day *calendarDay) bool {
 	if len(s.dateRanges) > 0 && !slices.ContainsFunc(s.dateRanges, day.isInRange) {
 		return false
 	}
@@ -52,11 +52,13 @@ func (s selector) sharesWeekday(other selector) bool {
 		slices.ContainsFunc(s.weekdays, func(w weekdaySelector) bool { return slices.Contains(other.weekdays, w) })
 }
 
-func (d calendarDay) isWeekday(selector weekdaySelector) bool {
-	occurrenceFromStart := (d.day-1)/daysPerWeek + 1
-	occurrenceFromEnd := -((d.monthLength-d.day)/daysPerWeek + 1)
-	return d.weekday == selector.weekday &&
-		slices.Contains([]int{0, occurrenceFromStart, occurrenceFromEnd}, selector.occurrence)
+func (d *calendarDay) isWeekday(selector weekdaySelector) bool {
+	return d.weekday == selector.weekday && (selector.occurrence == 0 || d.isOccurrence(selector.occurrence))
+}
+
+func (d *calendarDay) isOccurrence(occurrence int) bool {
+	fromStart, fromEnd := (d.day-1)/daysPerWeek+1, (d.monthLength-d.day)/daysPerWeek+1
+	return occurrence == fromStart || occurrence == -fromEnd
 }
 
 func (d date) isInRange(dates dateRange) bool {

@@ -53,30 +53,43 @@ func (s *Schedule) GetStatus(week *Week, arrival time.Time) Status {
 // listWeekSpans returns the merged spans from yesterday on, in minutes from today's midnight.
 func (s *Schedule) listWeekSpans(week *Week) []span {
 	spans := make([]span, 0, 2*len(week.days))
+	var daySpans []span
 	for dayOffset := -1; dayOffset <= daysPerWeek; dayOffset++ {
-		for _, open := range s.listSpans(week, dayOffset) {
+		daySpans = s.listSpans(week, dayOffset, daySpans)
+		for _, open := range daySpans {
 			spans = append(spans, open.shiftDays(dayOffset))
 		}
 	}
 	return mergeSpans(spans)
 }
 
-// ListIntervals returns the intervals of the seven days of week, today first.
+// ListIntervals returns the intervals that start in the seven days of week, today first.
 func (s *Schedule) ListIntervals(week *Week) []Interval {
 	intervals := make([]Interval, 0, daysPerWeek)
-	for dayOffset := range daysPerWeek {
-		for _, open := range s.listSpans(week, dayOffset) {
-			end := min(open.end, open.start+minutesPerDay) // An Interval cannot express more than 24 hours.
-			intervals = append(intervals, Interval{
-				Weekday: week.getDay(dayOffset).weekday,
-				Open:    formatMinutes(open.start),
-				Close:   formatMinutes(end % minutesPerDay),
-			})
+	var daySpans []span
+	for dayOffset := -1; dayOffset < daysPerWeek; dayOffset++ {
+		daySpans = s.listSpans(week, dayOffset, daySpans)
+		for _, open := range daySpans {
+			// "24:00-05:00", and the part of a night after a break, start on the next day.
+			if startDayOffset := dayOffset + open.start/minutesPerDay; startDayOffset >= 0 && startDayOffset < daysPerWeek {
+				intervals = append(intervals, newInterval(week.getDay(startDayOffset).weekday, open))
+			}
 		}
 	}
 	return intervals
 }
 
-func formatMinutes(minutes int) string {
-	return fmt.Sprintf("%02d:%02d", minutes/minutesPerHour, minutes%minutesPerHour)
+func newInterval(weekday time.Weekday, open span) Interval {
+	end := min(open.end, open.start+minutesPerDay) // An Interval cannot express more than 24 hours.
+	return Interval{weekday, clockTexts[open.start%minutesPerDay], clockTexts[end%minutesPerDay]}
+}
+
+// clockTexts holds each minute of a day as HH:MM. A response has about 150 of them.
+var clockTexts = formatClockTexts()
+
+func formatClockTexts() (texts [minutesPerDay]string) {
+	for minutes := range texts {
+		texts[minutes] = fmt.Sprintf("%02d:%02d", minutes/minutesPerHour, minutes%minutesPerHour)
+	}
+	return texts
 }
