@@ -12,6 +12,8 @@ import (
 	"nearfoot/server/internal/search"
 )
 
+var polylineCodec = polyline.Codec{Dim: 2, Scale: 1e5}
+
 func convertSearchRequest(request *api.SearchRequest) search.Query {
 	return search.Query{
 		Start:      orb.Point{request.StartLon, request.StartLat},
@@ -69,12 +71,12 @@ func convertZeroToNil[T comparable](value T) *T {
 }
 
 func encodeRoute(route orb.LineString) string {
-	latLons, coordinates := make([][2]float64, len(route)), make([][]float64, len(route))
-	for index, point := range route {
-		latLons[index] = [2]float64{point.Lat(), point.Lon()}
-		coordinates[index] = latLons[index][:]
+	latLons := make([]float64, 0, 2*len(route))
+	for _, point := range route {
+		latLons = append(latLons, point.Lat(), point.Lon())
 	}
-	return string(polyline.EncodeCoords(coordinates))
+	encoded, _ := polylineCodec.EncodeFlatCoords(make([]byte, 0, 2*len(latLons)), latLons) // Only an odd length fails.
+	return string(encoded)
 }
 
 func convertExcludedCounts(counts map[search.Exclusion]int) *api.ExcludedCounts {
