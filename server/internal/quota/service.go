@@ -9,19 +9,7 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/pressly/goose/v3"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
-
-	"nearfoot/server/internal/sqlitefile"
-	"nearfoot/server/migrations"
-)
-
-const (
-	// Every commit is synced to disk, and every transaction takes the write lock before it reads.
-	databaseParameters = "_synchronous=FULL&_txlock=immediate&_busy_timeout=5000&_foreign_keys=on&_stmt_cache_size=32"
-	// With small pages a deduction writes less than one disk block. The size is fixed once WAL is on.
-	filePragmas = "PRAGMA page_size = 1024; PRAGMA journal_mode = WAL"
 )
 
 // Options are the dependencies of a Service.
@@ -49,27 +37,11 @@ type transaction struct {
 
 // OpenService opens or creates the database at path and applies its migrations.
 func OpenService(ctx context.Context, path string, options Options) (*Service, error) {
-	db, pool, err := sqlitefile.Open(path, databaseParameters)
+	db, pool, err := openDatabase(ctx, path)
 	if err != nil {
 		return nil, err
 	}
-	pool.SetMaxOpenConns(1) // SQLite has one writer.
-	if err := migrateDatabase(ctx, pool); err != nil {
-		return nil, errors.Join(fmt.Errorf("migrate quota database %q: %w", path, err), pool.Close())
-	}
 	return &Service{options, newBatchWriter(db), pool}, nil
-}
-
-func migrateDatabase(ctx context.Context, pool *sql.DB) error {
-	if _, err := pool.ExecContext(ctx, filePragmas); err != nil {
-		return err
-	}
-	provider, err := goose.NewProvider(goose.DialectSQLite3, pool, migrations.Files)
-	if err != nil {
-		return err
-	}
-	_, err = provider.Up(ctx)
-	return err
 }
 
 // Close closes the database.
@@ -124,7 +96,11 @@ func (tx *transaction) loadQuota(installID string) (Quota, error) {
 
 func (tx *transaction) saveQuota(quota *Quota) error {
 	quota.UpdatedAt = tx.now
-	if err := tx.db.Clauses(clause.OnConflict{UpdateAll: true}).Create(quota).Error; err != nil {
+	writeRow := tx.db.Create
+	if quota.isStored {
+		writeRow = tx.db.Save
+	}
+	if err := writeRow(quota).Error; err != nil {
 		return fmt.Errorf("save quota: %w", err)
 	}
 	return nil
