@@ -20,6 +20,8 @@ type Destinations struct {
 	lastStepsByJunction map[int32][]step
 	// hasDestination holds the keys of lastStepsByJunction, and spares most junctions a map lookup.
 	hasDestination bitset.BitSet
+	// remainingM is the walk from each junction to its nearest destination.
+	remainingM []float32
 }
 
 // Walk is the shortest walk to one destination.
@@ -46,7 +48,28 @@ func (n *Network) SnapDestinations(points []orb.Point) *Destinations {
 			destinations.hasDestination.Set(uint(leg.junction))
 		}
 	}
+	destinations.remainingM = destinations.measureRemainingWalks()
 	return destinations
+}
+
+// measureRemainingWalks runs Dijkstra's algorithm from all destinations at once.
+func (d *Destinations) measureRemainingWalks() []float32 {
+	tree := newSearchTree(d.network.junctionCount)
+	tree.remainingM = make([]float32, d.network.junctionCount)
+	for junction, lastSteps := range d.lastStepsByJunction {
+		for _, lastStep := range lastSteps {
+			tree.relaxJunction(junction, label{lastStep.minDistanceM, noIndex})
+		}
+	}
+	for len(tree.queue) > 0 {
+		tree.expandJunction(tree.queue.popStep(), d.network.edgesByJunction)
+	}
+
+	remainingM := make([]float32, len(tree.labels))
+	for junction, walk := range tree.labels {
+		remainingM[junction] = walk.distanceM
+	}
+	return remainingM
 }
 
 // VisitWalks calls visit for each destination within limitM of start, nearest first. visit returns
@@ -66,6 +89,7 @@ func (d *Destinations) VisitWalks(
 			tree.reset()
 			d.network.idleTrees <- tree
 		}()
+		tree.remainingM = d.remainingM
 		d.seedTree(tree, origin)
 		d.growTree(tree, origin, limitM, visit)
 		return nil
@@ -91,15 +115,17 @@ func (d *Destinations) growTree(tree *searchTree, origin snap, limitM float64, v
 	for len(tree.queue) > 0 && len(isVisited) < len(d.snaps) {
 		next := tree.queue.popStep()
 		switch {
-		case float64(next.distanceM) > limitM:
+		case float64(next.minDistanceM) > limitM:
 			return
 		case next.destination == noIndex:
-			d.expandJunction(tree, next)
+			if tree.expandJunction(next, d.network.edgesByJunction) {
+				d.queueLastSteps(tree, next.junction)
+			}
 		case !isVisited[next.destination]:
 			isVisited[next.destination] = true
 			limitM = visit(Walk{
 				DestinationIndex: int(next.destination),
-				DistanceM:        float64(next.distanceM),
+				DistanceM:        float64(next.minDistanceM),
 				TraceRoute: func() orb.LineString {
 					return d.network.traceRoute(tree, origin, d.snaps[next.destination], next.junction)
 				},
@@ -108,18 +134,12 @@ func (d *Destinations) growTree(tree *searchTree, origin snap, limitM float64, v
 	}
 }
 
-func (d *Destinations) expandJunction(tree *searchTree, current step) {
-	if current.distanceM > tree.labels[current.junction].distanceM {
-		return // A shorter walk superseded this queue entry.
-	}
-	for _, edge := range d.network.edgesByJunction.GetValues(current.junction) {
-		tree.relaxJunction(edge.target, label{current.distanceM + edge.lengthM, edge.pathIndex})
-	}
-	if !d.hasDestination.Test(uint(current.junction)) {
+func (d *Destinations) queueLastSteps(tree *searchTree, junction int32) {
+	if !d.hasDestination.Test(uint(junction)) {
 		return
 	}
-	for _, lastStep := range d.lastStepsByJunction[current.junction] {
-		lastStep.distanceM += current.distanceM
+	for _, lastStep := range d.lastStepsByJunction[junction] {
+		lastStep.minDistanceM += tree.labels[junction].distanceM
 		tree.queue.pushStep(lastStep)
 	}
 }

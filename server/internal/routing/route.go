@@ -6,11 +6,14 @@ import (
 	"github.com/paulmach/orb"
 )
 
+// routeBufferLength lets most routes be traced on the stack.
+const routeBufferLength = 256
+
 // traceRoute returns the course of the walk that tree holds from start, through lastJunction, to end.
 // lastJunction is noIndex for a walk that stays on one path.
 func (n *Network) traceRoute(tree *searchTree, start, end snap, lastJunction int32) orb.LineString {
 	// The labels lead backwards, so the route is built from end to start.
-	route := append(tree.routeBuffer[:0], end.origin, end.onPath)
+	route := append(make(orb.LineString, 0, routeBufferLength), end.origin, end.onPath)
 	if lastJunction == noIndex {
 		route = n.appendPoints(route, end.nextPointIndex, start.nextPointIndex)
 	} else {
@@ -27,7 +30,6 @@ func (n *Network) traceRoute(tree *searchTree, start, end snap, lastJunction int
 	}
 	route = append(route, start.onPath, start.origin)
 	route.Reverse()
-	tree.routeBuffer = route
 	return slices.Clone(slices.Compact(route))
 }
 

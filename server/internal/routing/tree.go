@@ -4,16 +4,17 @@ import (
 	"math"
 	"slices"
 
-	"github.com/paulmach/orb"
+	"nearfoot/server/internal/multimap"
 )
 
-// searchTree is the state of one run of Dijkstra's algorithm. It is reused, and a reset costs time in
-// proportion to the junctions that the run reached.
+// searchTree is the state of one A* search. It is reused, and a reset costs time in proportion to the
+// junctions that the search reached.
 type searchTree struct {
-	labels      []label
-	reached     []int32
-	queue       stepQueue
-	routeBuffer orb.LineString
+	labels  []label
+	reached []int32
+	queue   stepQueue
+	// remainingM is the heuristic: a lower bound on the walk from each junction to any destination.
+	remainingM []float32
 }
 
 // label describes the shortest known walk to a junction.
@@ -34,8 +35,21 @@ func (t *searchTree) relaxJunction(junction int32, walk label) {
 	if walk.distanceM < t.labels[junction].distanceM {
 		t.reached = append(t.reached, junction)
 		t.labels[junction] = walk
-		t.queue.pushStep(step{walk.distanceM, junction, noIndex})
+		t.queue.pushStep(step{walk.distanceM + t.remainingM[junction], junction, noIndex})
 	}
+}
+
+// expandJunction relaxes the edges at the junction of current. It returns false, and does nothing, when
+// a shorter walk has superseded current.
+func (t *searchTree) expandJunction(current step, edgesByJunction multimap.Map[edge]) bool {
+	distanceM := t.labels[current.junction].distanceM
+	if current.minDistanceM > distanceM+t.remainingM[current.junction] {
+		return false
+	}
+	for _, edge := range edgesByJunction.GetValues(current.junction) {
+		t.relaxJunction(edge.target, label{distanceM + edge.lengthM, edge.pathIndex})
+	}
+	return true
 }
 
 func (t *searchTree) reset() {
