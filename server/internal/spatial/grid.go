@@ -11,7 +11,14 @@ import (
 // Grid is a uniform spatial index over the items of a slice.
 type Grid struct {
 	cellDegrees float64
-	cells       map[cell][]int32
+	// Each cell is a list linked through entries. A slice for each would be a million allocations in a city.
+	firstEntries map[cell]int32
+	entries      []gridEntry
+}
+
+// gridEntry is one item in one cell. entries[0] is unused, so that 0 can end a list.
+type gridEntry struct {
+	itemIndex, nextEntry int32
 }
 
 type cell struct {
@@ -20,13 +27,14 @@ type cell struct {
 
 // NewGrid returns an empty grid whose cells are cellDegrees wide and high.
 func NewGrid(cellDegrees float64) *Grid {
-	return &Grid{cellDegrees: cellDegrees, cells: map[cell][]int32{}}
+	return &Grid{cellDegrees: cellDegrees, firstEntries: map[cell]int32{}, entries: make([]gridEntry, 1)}
 }
 
 // Insert adds the item at index to every cell that bound touches.
 func (g *Grid) Insert(index int, bound orb.Bound) {
 	for key := range g.listCells(bound) {
-		g.cells[key] = append(g.cells[key], int32(index))
+		g.entries = append(g.entries, gridEntry{int32(index), g.firstEntries[key]})
+		g.firstEntries[key] = int32(len(g.entries) - 1)
 	}
 }
 
@@ -35,8 +43,8 @@ func (g *Grid) Insert(index int, bound orb.Bound) {
 func (g *Grid) FindNear(center orb.Point, radiusM float64) iter.Seq[int] {
 	return func(yield func(int) bool) {
 		for key := range g.listCells(geo.NewBoundAroundPoint(center, radiusM)) {
-			for _, index := range g.cells[key] {
-				if !yield(int(index)) {
+			for entry := g.firstEntries[key]; entry != 0; entry = g.entries[entry].nextEntry {
+				if !yield(int(g.entries[entry].itemIndex)) {
 					return
 				}
 			}
