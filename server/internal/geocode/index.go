@@ -17,30 +17,17 @@ type Index struct {
 	grid                                           *spatial.Grid
 }
 
-// postings maps a word to the indexes of the features that have it.
-type postings map[wordID][]int32
-
-// document holds the searchable words of one feature.
-type document struct {
-	// names holds the label, then the other names.
-	names     [][]wordID
-	typeWords []wordID
-	// contextWords, such as the street and the city, narrow a match but are no match by themselves.
-	contextWords []wordID
-}
+// postings holds, at each wordID, the indexes of the features that have the word.
+type postings [][]int32
 
 // NewIndex indexes features.
 func NewIndex(features []dataset.Feature) *Index {
-	index := &Index{
-		features:        features,
-		vocabulary:      vocabulary{ids: map[string]wordID{}},
-		namePostings:    postings{},
-		contextPostings: postings{},
-		addressPostings: postings{},
-		grid:            buildReverseGrid(features),
-	}
-	index.documents = index.vocabulary.createDocuments(features)
+	index := &Index{features: features, vocabulary: vocabulary{ids: map[string]wordID{}}, grid: buildReverseGrid(features)}
+	index.documents = createDocuments(features, &index.vocabulary)
 	index.vocabulary.sortWords()
+	wordCount := len(index.vocabulary.ids)
+	index.namePostings, index.contextPostings = make(postings, wordCount), make(postings, wordCount)
+	index.addressPostings = make(postings, wordCount)
 	for featureIndex, doc := range index.documents {
 		namePostings, contextPostings := index.namePostings, index.contextPostings
 		if features[featureIndex].Type == dataset.FeatureAddress {
@@ -53,28 +40,6 @@ func NewIndex(features []dataset.Feature) *Index {
 		contextPostings.addFeature(featureIndex, doc.contextWords)
 	}
 	return index
-}
-
-func (v *vocabulary) createDocuments(features []dataset.Feature) []document {
-	wordsByText := map[string][]wordID{}
-	addSharedText := func(text string) []wordID {
-		if wordsByText[text] == nil {
-			wordsByText[text] = v.addText(text)
-		}
-		return wordsByText[text]
-	}
-
-	documents := make([]document, len(features))
-	for index, feature := range features {
-		doc := &documents[index]
-		doc.names = [][]wordID{v.addText(feature.Label)}
-		for _, name := range feature.OtherNames {
-			doc.names = append(doc.names, v.addText(name))
-		}
-		doc.typeWords = addSharedText(feature.TypeLabel)
-		doc.contextWords = addSharedText(feature.Address + " " + feature.District + " " + feature.Keywords)
-	}
-	return documents
 }
 
 func (p postings) addFeature(featureIndex int, words []wordID) {
