@@ -24,8 +24,8 @@ func formatSummary(data *dataset.Dataset, calendar *hours.Calendar, ratingRowCou
 		total.UnparsedHoursCount += coverage.UnparsedHoursCount
 	}
 	fmt.Fprintf(&summary, rowFormat, "Total", len(data.Places), total.WithHoursCount, total.WithRatingCount)
-	fmt.Fprintf(&summary, "Gazetteer: %d entries. Walking graph: %d segments.\n",
-		len(data.Features), len(data.Graph.Segments))
+	fmt.Fprintf(&summary, "Gazetteer: %d entries. Walking graph: %d paths.\n",
+		len(data.Features), len(data.Graph.Paths))
 	fmt.Fprintf(&summary, "%d of %d opening_hours values could not be parsed and are unknown.\n",
 		total.UnparsedHoursCount, total.UnparsedHoursCount+total.WithHoursCount)
 	if !calendar.HasHolidays() {

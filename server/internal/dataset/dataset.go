@@ -52,16 +52,3 @@ type Place struct {
 	Rating       *float64
 	RatingCount  *int
 }
-
-// Graph is the pedestrian network. Every segment is walkable in both directions.
-type Graph struct {
-	Vertices []orb.Point `gorm:"serializer:gob"`
-	Segments []Segment   `gorm:"serializer:gob"`
-}
-
-// Segment is a straight line between two indexes of Graph.Vertices.
-type Segment struct {
-	From, To      int32
-	IsUnderground bool
-	IsPlatform    bool
-}

@@ -36,6 +36,6 @@ type Feature struct {
 	// IsNotable marks a feature that has a Wikidata or Wikipedia entry.
 	IsNotable bool
 	// Lines is the course of a street or, when IsArea is true, the outline of an area.
-	Lines  orb.MultiLineString `gorm:"serializer:json"`
+	Lines  orb.MultiLineString `gorm:"serializer:wkb"`
 	IsArea bool
 }

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	formatVersion   = 1
+	formatVersion   = 2
 	insertBatchSize = 100
 	readBatchSize   = 2000
 )

@@ -31,11 +31,12 @@ CREATE TABLE features (
     district    TEXT    NOT NULL,
     keywords    TEXT    NOT NULL,
     is_notable  BOOLEAN NOT NULL,
-    lines       TEXT, -- JSON
+    lines       BLOB, -- WKB
     is_area     BOOLEAN NOT NULL
 );
 
 CREATE TABLE graphs (
-    vertices BLOB NOT NULL, -- gob
-    segments BLOB NOT NULL  -- gob
+    junction_count INTEGER NOT NULL,
+    paths          BLOB    NOT NULL, -- gob
+    points         BLOB    NOT NULL  -- gob
 );

@@ -2,29 +2,22 @@ package osmfile
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/osm"
-)
 
-// unitsPerDegree is the precision of OpenStreetMap coordinates.
-const unitsPerDegree = 1e7
+	"nearfoot/server/internal/spatial"
+)
 
 // nodeLocation takes 16 bytes, because a city has millions of nodes.
 type nodeLocation struct {
-	id       osm.NodeID
-	lon, lat int32
+	id osm.NodeID
+	spatial.CompactPoint
 }
 
 func newNodeLocation(node *osm.Node) nodeLocation {
-	convertDegrees := func(degrees float64) int32 { return int32(math.Round(degrees * unitsPerDegree)) }
-	return nodeLocation{node.ID, convertDegrees(node.Lon), convertDegrees(node.Lat)}
-}
-
-func (l nodeLocation) getPoint() orb.Point {
-	return orb.Point{float64(l.lon) / unitsPerDegree, float64(l.lat) / unitsPerDegree}
+	return nodeLocation{node.ID, spatial.NewCompactPoint(node.Point())}
 }
 
 // nodeTable resolves node IDs once sortByID has run.
@@ -52,7 +45,7 @@ func (t nodeTable) resolveWay(way *osm.Way) Element {
 			element.NodeIDs = append(element.NodeIDs, make([]osm.NodeID, 0, len(way.Nodes)))
 		}
 		if lastIndex := len(element.Lines) - 1; isFound {
-			element.Lines[lastIndex] = append(element.Lines[lastIndex], t[index].getPoint())
+			element.Lines[lastIndex] = append(element.Lines[lastIndex], t[index].Point())
 			element.NodeIDs[lastIndex] = append(element.NodeIDs[lastIndex], node.ID)
 		}
 		isAfterGap = !isFound

@@ -140,7 +140,7 @@ func (s *scan) readNode(node *osm.Node) {
 	}
 	s.nodes = append(s.nodes, location)
 	if tags := Tags(node.Tags); len(tags) > 0 {
-		lines := orb.MultiLineString{{location.getPoint()}}
+		lines := orb.MultiLineString{{location.Point()}}
 		s.VisitElement(Element{Type: osm.TypeNode, Ref: int64(node.ID), Tags: tags, Lines: lines})
 	}
 }

@@ -7,8 +7,10 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/osm"
 
+	"nearfoot/server/internal/contraction"
 	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/osmfile"
+	"nearfoot/server/internal/spatial"
 )
 
 var (
@@ -55,7 +57,7 @@ func isBarrier(tags osmfile.Tags) bool {
 }
 
 type graphBuilder struct {
-	graph         dataset.Graph
+	graph         contraction.Graph
 	vertexIndexes map[osm.NodeID]int32
 	isBarrierNode map[osm.NodeID]bool
 }
@@ -72,16 +74,16 @@ func (b *graphBuilder) addElement(element osmfile.Element) {
 	if element.Type != osm.TypeWay || !isWalkable(element.Tags) {
 		return
 	}
-	isUnderground, isPlatform := element.Tags.IsUnderground(), element.Tags.HasValue("railway", "platform")
+	flags := dataset.WayFlags{
+		IsUnderground: element.Tags.IsUnderground(),
+		IsPlatform:    element.Tags.HasValue("railway", "platform"),
+	}
 	for lineIndex, line := range element.Lines {
 		nodeIDs := element.NodeIDs[lineIndex]
 		from := b.addVertex(nodeIDs[0], line[0])
 		for index := 1; index < len(line); index++ {
 			to := b.addVertex(nodeIDs[index], line[index])
-			b.graph.Segments = append(
-				b.graph.Segments,
-				dataset.Segment{From: from, To: to, IsUnderground: isUnderground, IsPlatform: isPlatform},
-			)
+			b.graph.Segments = append(b.graph.Segments, contraction.Segment{From: from, To: to, WayFlags: flags})
 			from = b.addVertex(nodeIDs[index], line[index]) // This differs from `to` at a barrier.
 		}
 	}
@@ -95,7 +97,7 @@ func (b *graphBuilder) addVertex(nodeID osm.NodeID, point orb.Point) int32 {
 		return index
 	}
 	index = int32(len(b.graph.Vertices))
-	b.graph.Vertices = append(b.graph.Vertices, point)
+	b.graph.Vertices = append(b.graph.Vertices, spatial.NewCompactPoint(point))
 	if !b.isBarrierNode[nodeID] {
 		b.vertexIndexes[nodeID] = index
 	}

@@ -11,6 +11,7 @@ import (
 
 	"github.com/paulmach/orb"
 
+	"nearfoot/server/internal/contraction"
 	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/osmfile"
 	"nearfoot/server/internal/ratings"
@@ -54,15 +55,14 @@ func BuildDataset(ctx context.Context, file io.ReadSeeker, options Options) (*da
 		return nil, errNoPlaces
 	}
 
-	var tasks sync.WaitGroup
-	tasks.Go(func() { sortVertices(&graph.graph) })
-	features := gazetteer.buildFeatures(bounds)
-	tasks.Wait()
-
-	region := dataset.Region{
+	data := &dataset.Dataset{Places: places, Region: dataset.Region{
 		Name: options.RegionName, Bounds: bounds, TimeZone: options.TimeZone, CountryCode: options.CountryCode,
-	}
-	return &dataset.Dataset{Region: region, Places: places, Features: features, Graph: graph.graph}, nil
+	}}
+	var tasks sync.WaitGroup
+	tasks.Go(func() { data.Graph = contraction.ContractGraph(graph.graph) })
+	tasks.Go(func() { data.Features = gazetteer.buildFeatures(bounds) })
+	tasks.Wait()
+	return data, nil
 }
 
 // scanInParallel passes every relevant element, in order, to each visitor on that visitor's own goroutine.

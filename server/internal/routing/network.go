@@ -16,10 +16,12 @@ const maxConcurrentSearches = 4
 
 // Network is a dataset.Graph with the indexes that searches need. It is safe for concurrent use.
 type Network struct {
-	pathGraph
+	dataset.Graph
 	edgesByJunction multimap.Map[edge]
 	// snapGrid holds the segments that a point can snap to, each as the index of its second point.
-	snapGrid    *spatial.Grid
+	snapGrid *spatial.Grid
+	// pathIndexes parallels Points.
+	pathIndexes []int32
 	isMinorPath bitset.BitSet
 	idleTrees   chan *searchTree
 }
@@ -34,18 +36,18 @@ type edge struct {
 // NewNetwork indexes graph.
 func NewNetwork(graph dataset.Graph) *Network {
 	network := &Network{
-		pathGraph: buildPathGraph(graph),
+		Graph:     graph,
 		idleTrees: make(chan *searchTree, min(runtime.GOMAXPROCS(0), maxConcurrentSearches)),
 	}
-	network.edgesByJunction = multimap.New(network.junctionCount, func(addEntry func(int32, edge)) {
-		for index, path := range network.paths {
-			addEntry(path.from, edge{path.to, int32(index), path.lengthM})
-			addEntry(path.to, edge{path.from, int32(index), path.lengthM})
+	network.edgesByJunction = multimap.New(network.JunctionCount, func(addEntry func(int32, edge)) {
+		for index, path := range network.Paths {
+			addEntry(path.From, edge{path.To, int32(index), path.LengthM})
+			addEntry(path.To, edge{path.From, int32(index), path.LengthM})
 		}
 	})
 	network.indexSnapSegments()
 	for range cap(network.idleTrees) {
-		network.idleTrees <- newSearchTree(network.junctionCount)
+		network.idleTrees <- newSearchTree(network.JunctionCount)
 	}
 	return network
 }

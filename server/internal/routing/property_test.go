@@ -11,8 +11,9 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
-	"nearfoot/server/internal/dataset"
+	"nearfoot/server/internal/contraction"
 	"nearfoot/server/internal/routing"
+	"nearfoot/server/internal/spatial"
 	"nearfoot/server/internal/testkit"
 )
 
@@ -20,30 +21,34 @@ const toleranceM = 0.05
 
 // drawGraph returns a connected graph with chains, cycles, loops and parallel segments. Its vertices lie
 // on a circle, so no segment passes through a third vertex.
-func drawGraph(t *rapid.T) dataset.Graph {
-	var graph dataset.Graph
+func drawGraph(t *rapid.T) contraction.Graph {
+	var graph contraction.Graph
 	for index, angle := range rapid.SliceOfNDistinct(rapid.IntRange(0, 59), 2, 60, rapid.ID).Draw(t, "angles") {
 		sin, cos := math.Sincos(float64(angle) * math.Pi / 30)
-		graph.Vertices = append(graph.Vertices, testkit.NewPoint(200*cos, 200*sin))
+		graph.Vertices = append(graph.Vertices, spatial.NewCompactPoint(testkit.NewPoint(200*cos, 200*sin)))
 		parent := max(0, index-rapid.IntRange(1, 3).Draw(t, "parentOffset"))
-		graph.Segments = append(graph.Segments, dataset.Segment{From: int32(parent), To: int32(index)})
+		graph.Segments = append(graph.Segments, contraction.Segment{From: int32(parent), To: int32(index)})
 	}
 	vertices := rapid.Int32Range(0, int32(len(graph.Vertices)-1))
 	for range rapid.IntRange(0, 20).Draw(t, "extraSegmentCount") {
-		graph.Segments = append(graph.Segments, dataset.Segment{From: vertices.Draw(t, "from"), To: vertices.Draw(t, "to")})
+		graph.Segments = append(graph.Segments, contraction.Segment{From: vertices.Draw(t, "from"), To: vertices.Draw(t, "to")})
 	}
 	return graph
 }
 
+func generateVertexPoints(graph contraction.Graph) *rapid.Generator[orb.Point] {
+	return rapid.Map(rapid.SampledFrom(graph.Vertices), spatial.CompactPoint.Point)
+}
+
 // runFullDijkstra returns the distance from vertex 0 to every vertex.
-func runFullDijkstra(graph dataset.Graph) map[orb.Point]float64 {
-	distancesM := map[orb.Point]float64{graph.Vertices[0]: 0}
+func runFullDijkstra(graph contraction.Graph) map[orb.Point]float64 {
+	distancesM := map[orb.Point]float64{graph.Vertices[0].Point(): 0}
 	for len(distancesM) < len(graph.Vertices) {
 		var nearest orb.Point
 		nearestM := math.Inf(1)
 		for _, segment := range graph.Segments {
 			for _, ends := range [][2]int32{{segment.From, segment.To}, {segment.To, segment.From}} {
-				from, to := graph.Vertices[ends[0]], graph.Vertices[ends[1]]
+				from, to := graph.Vertices[ends[0]].Point(), graph.Vertices[ends[1]].Point()
 				fromM, isFromSettled := distancesM[from]
 				if _, isToSettled := distancesM[to]; isFromSettled && !isToSettled && fromM+geo.Distance(from, to) < nearestM {
 					nearest, nearestM = to, fromM+geo.Distance(from, to)
@@ -58,7 +63,7 @@ func runFullDijkstra(graph dataset.Graph) map[orb.Point]float64 {
 func TestEarlyStoppingSearchEqualsFullDijkstra(t *testing.T) {
 	testkit.CheckProperty(t, func(t *rapid.T) {
 		graph := drawGraph(t)
-		points := rapid.SliceOfN(rapid.SampledFrom(graph.Vertices), 1, 15).Draw(t, "destinations")
+		points := rapid.SliceOfN(generateVertexPoints(graph), 1, 15).Draw(t, "destinations")
 		resultCount := rapid.IntRange(1, len(points)).Draw(t, "resultCount")
 		distancesM := runFullDijkstra(graph)
 		var expected, actual []float64
@@ -67,8 +72,8 @@ func TestEarlyStoppingSearchEqualsFullDijkstra(t *testing.T) {
 		}
 		slices.Sort(expected)
 
-		destinations := routing.NewNetwork(graph).SnapDestinations(points)
-		err := destinations.VisitWalks(t.Context(), graph.Vertices[0], math.Inf(1), func(walk routing.Walk) float64 {
+		destinations := routing.NewNetwork(contraction.ContractGraph(graph)).SnapDestinations(points)
+		err := destinations.VisitWalks(t.Context(), graph.Vertices[0].Point(), math.Inf(1), func(walk routing.Walk) float64 {
 			assert.InDelta(t, distancesM[points[walk.DestinationIndex]], walk.DistanceM, toleranceM)
 			if actual = append(actual, walk.DistanceM); len(actual) == resultCount {
 				return -1
@@ -86,14 +91,14 @@ func TestRouteIsAsLongAsReportedDistance(t *testing.T) {
 	testkit.CheckProperty(t, func(t *rapid.T) {
 		graph := drawGraph(t)
 		nearbyPoints := rapid.Custom(func(t *rapid.T) orb.Point {
-			vertex := rapid.SampledFrom(graph.Vertices).Draw(t, "vertex")
+			vertex := generateVertexPoints(graph).Draw(t, "vertex")
 			return geo.PointAtBearingAndDistance(vertex, rapid.Float64Range(0, 360).Draw(t, "bearing"), 50)
 		})
 		start, end := nearbyPoints.Draw(t, "start"), nearbyPoints.Draw(t, "end")
 
 		var route orb.LineString
 		var distanceM float64
-		destinations := routing.NewNetwork(graph).SnapDestinations([]orb.Point{end})
+		destinations := routing.NewNetwork(contraction.ContractGraph(graph)).SnapDestinations([]orb.Point{end})
 		err := destinations.VisitWalks(t.Context(), start, math.Inf(1), func(walk routing.Walk) float64 {
 			route, distanceM = walk.TraceRoute(), walk.DistanceM
 			return 0

@@ -2,7 +2,7 @@ package routing
 
 // step is a walk that ends at a junction or, past that junction, at a destination.
 type step struct {
-	// minDistanceM is the length of the walk when it continues to the nearest destination.
+	// minDistanceM is exact for a walk that ends at a destination. For the others it includes the heuristic.
 	minDistanceM float32
 	// junction is noIndex for a walk to a destination on the path of the start.
 	junction int32

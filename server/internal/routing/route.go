@@ -20,10 +20,10 @@ func (n *Network) traceRoute(tree *searchTree, start, end snap, lastJunction int
 		junction := lastJunction
 		route = n.appendPoints(route, end.nextPointIndex, n.getLegBoundary(end, junction))
 		for tree.labels[junction].lastPathIndex != noIndex {
-			if path := n.paths[tree.labels[junction].lastPathIndex]; path.from == junction {
-				route, junction = n.appendPoints(route, path.startIndex, path.endIndex), path.to
+			if path := n.Paths[tree.labels[junction].lastPathIndex]; path.From == junction {
+				route, junction = n.appendPoints(route, path.StartIndex, path.EndIndex), path.To
 			} else {
-				route, junction = n.appendPoints(route, path.endIndex, path.startIndex), path.from
+				route, junction = n.appendPoints(route, path.EndIndex, path.StartIndex), path.From
 			}
 		}
 		route = n.appendPoints(route, n.getLegBoundary(start, junction), start.nextPointIndex)
@@ -36,20 +36,21 @@ func (n *Network) traceRoute(tree *searchTree, start, end snap, lastJunction int
 // getLegBoundary returns the startIndex or endIndex of the path of s, whichever is at junction. On a
 // path that returns to its first junction, it is the nearer one.
 func (n *Network) getLegBoundary(s snap, junction int32) int32 {
-	path := n.paths[s.pathIndex]
-	if path.from == junction && (path.to != junction || s.offsetM < float64(path.lengthM)/2) {
-		return path.startIndex
+	path := n.Paths[s.pathIndex]
+	if path.From == junction && (path.To != junction || s.offsetM < float64(path.LengthM)/2) {
+		return path.StartIndex
 	}
-	return path.endIndex
+	return path.EndIndex
 }
 
-// appendPoints appends points[fromIndex:toIndex], or points[toIndex:fromIndex] in reverse order.
+// appendPoints appends Points[fromIndex:toIndex], or Points[toIndex:fromIndex] in reverse order.
 func (n *Network) appendPoints(route orb.LineString, fromIndex, toIndex int32) orb.LineString {
-	if fromIndex <= toIndex {
-		return append(route, n.points[fromIndex:toIndex]...)
+	previousLength := len(route)
+	for _, point := range n.Points[min(fromIndex, toIndex):max(fromIndex, toIndex)] {
+		route = append(route, point.Point())
 	}
-	for _, point := range slices.Backward(n.points[toIndex:fromIndex]) {
-		route = append(route, point)
+	if fromIndex > toIndex {
+		route[previousLength:].Reverse()
 	}
 	return route
 }

@@ -40,22 +40,22 @@ type leg struct {
 }
 
 // measureComponents returns the length of the connected component of each path, and the longest.
-func (g *pathGraph) measureComponents() (componentLengthsM []float32, longestM float32) {
-	components := unionfind.New(g.junctionCount)
-	for _, path := range g.paths {
-		components.Merge(path.from, path.to)
+func (n *Network) measureComponents() (componentLengthsM []float32, longestM float32) {
+	components := unionfind.New(n.JunctionCount)
+	for _, path := range n.Paths {
+		components.Merge(path.From, path.To)
 	}
-	lengthsByRootM := make([]float32, g.junctionCount)
-	for _, path := range g.paths {
+	lengthsByRootM := make([]float32, n.JunctionCount)
+	for _, path := range n.Paths {
 		// A station with no mapped exit has kilometers of platforms and passages, and is still a fragment.
-		if root := components.FindRoot(path.from); !path.isPlatform && !path.isUnderground {
-			lengthsByRootM[root] += path.lengthM
+		if root := components.FindRoot(path.From); !path.IsPlatform && !path.IsUnderground {
+			lengthsByRootM[root] += path.LengthM
 			longestM = max(longestM, lengthsByRootM[root])
 		}
 	}
-	componentLengthsM = make([]float32, len(g.paths))
-	for index, path := range g.paths {
-		componentLengthsM[index] = lengthsByRootM[components.FindRoot(path.from)]
+	componentLengthsM = make([]float32, len(n.Paths))
+	for index, path := range n.Paths {
+		componentLengthsM[index] = lengthsByRootM[components.FindRoot(path.From)]
 	}
 	return componentLengthsM, longestM
 }
@@ -63,14 +63,15 @@ func (g *pathGraph) measureComponents() (componentLengthsM []float32, longestM f
 // indexSnapSegments indexes the segments that are above ground and not in a small disconnected fragment.
 func (n *Network) indexSnapSegments() {
 	componentLengthsM, longestM := n.measureComponents()
-	n.snapGrid = spatial.NewGrid(snapCellDegrees)
-	for pathIndex, path := range n.paths {
-		if path.isUnderground || componentLengthsM[pathIndex] < min(minComponentLengthM, longestM) {
+	n.snapGrid, n.pathIndexes = spatial.NewGrid(snapCellDegrees), make([]int32, len(n.Points))
+	for pathIndex, path := range n.Paths {
+		if path.IsUnderground || componentLengthsM[pathIndex] < min(minComponentLengthM, longestM) {
 			continue
 		}
 		n.isMinorPath.SetTo(uint(pathIndex), componentLengthsM[pathIndex] < longestM*minorComponentShare)
-		for pointIndex := path.startIndex + 1; pointIndex < path.endIndex; pointIndex++ {
-			n.snapGrid.Insert(int(pointIndex), n.points[pointIndex-1].Bound().Extend(n.points[pointIndex]))
+		for pointIndex := path.StartIndex + 1; pointIndex < path.EndIndex; pointIndex++ {
+			n.snapGrid.Insert(int(pointIndex), n.Points[pointIndex-1].Point().Bound().Extend(n.Points[pointIndex].Point()))
+			n.pathIndexes[pointIndex] = int32(pathIndex)
 		}
 	}
 }
@@ -84,8 +85,8 @@ func (n *Network) snapPoint(point orb.Point) (snap, bool) {
 	if math.IsInf(costM, 1) {
 		return snap{}, false
 	}
-	pointsBefore := n.points[n.paths[best.pathIndex].startIndex:best.nextPointIndex]
-	best.offsetM = geo.Length(pointsBefore) + geo.Distance(n.points[best.nextPointIndex-1], best.onPath)
+	best.offsetM = n.MeasureLength(n.Paths[best.pathIndex].StartIndex, best.nextPointIndex) +
+		geo.Distance(n.Points[best.nextPointIndex-1].Point(), best.onPath)
 	return best, true
 }
 
@@ -93,7 +94,7 @@ func (n *Network) snapPoint(point orb.Point) (snap, bool) {
 func (n *Network) findMinCostSnap(point orb.Point, radiusM float64) (best snap, bestCostM float64) {
 	bestCostM = math.Inf(1)
 	for pointIndex := range n.snapGrid.FindNear(point, radiusM) {
-		onPath := spatial.FindNearestOnSegment(n.points[pointIndex-1], n.points[pointIndex], point)
+		onPath := spatial.FindNearestOnSegment(n.Points[pointIndex-1].Point(), n.Points[pointIndex].Point(), point)
 		distanceM, pathIndex := geo.Distance(point, onPath), n.pathIndexes[pointIndex]
 		costM := distanceM
 		if n.isMinorPath.Test(uint(pathIndex)) {
@@ -111,9 +112,9 @@ func (n *Network) findMinCostSnap(point orb.Point, radiusM float64) (best snap, 
 
 // listLegs returns the legs from the origin of s to the first and to the last junction of its path.
 func (n *Network) listLegs(s snap) [2]leg {
-	path := n.paths[s.pathIndex]
+	path := n.Paths[s.pathIndex]
 	return [2]leg{
-		{path.from, float32(s.distanceM + s.offsetM)},
-		{path.to, float32(s.distanceM + max(0, float64(path.lengthM)-s.offsetM))},
+		{path.From, float32(s.distanceM + s.offsetM)},
+		{path.To, float32(s.distanceM + max(0, float64(path.LengthM)-s.offsetM))},
 	}
 }

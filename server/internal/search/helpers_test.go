@@ -8,9 +8,11 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/stretchr/testify/require"
 
+	"nearfoot/server/internal/contraction"
 	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/hours"
 	"nearfoot/server/internal/search"
+	"nearfoot/server/internal/spatial"
 	"nearfoot/server/internal/testkit"
 )
 
@@ -27,10 +29,10 @@ type cafe struct {
 func createStreet(cafes ...cafe) *dataset.Dataset {
 	data := &dataset.Dataset{
 		Region: dataset.Region{Bounds: orb.Bound{Min: orb.Point{-1, -1}, Max: orb.Point{1, 1}}},
-		Graph: dataset.Graph{
-			Vertices: []orb.Point{testkit.NewPoint(0, 0), testkit.NewPoint(6000, 0)},
-			Segments: []dataset.Segment{{From: 0, To: 1}},
-		},
+		Graph: contraction.ContractGraph(contraction.Graph{
+			Vertices: []spatial.CompactPoint{{}, spatial.NewCompactPoint(testkit.NewPoint(6000, 0))},
+			Segments: []contraction.Segment{{From: 0, To: 1}},
+		}),
 	}
 	for index, c := range cafes {
 		data.Places = append(data.Places, dataset.Place{

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"math"
+	"sync"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
@@ -40,7 +41,7 @@ type Provider interface {
 
 // RouteProvider is the Provider that walks the pedestrian graph.
 type RouteProvider struct {
-	indexes map[dataset.Category]categoryIndex
+	indexes map[dataset.Category]*categoryIndex
 }
 
 type categoryIndex struct {
@@ -52,16 +53,19 @@ type categoryIndex struct {
 // NewRouteProvider snaps the places of catalog to graph.
 func NewRouteProvider(catalog Catalog, graph dataset.Graph) *RouteProvider {
 	network := routing.NewNetwork(graph)
-	provider := &RouteProvider{indexes: map[dataset.Category]categoryIndex{}}
+	provider := &RouteProvider{indexes: map[dataset.Category]*categoryIndex{}}
+	var tasks sync.WaitGroup
 	for category, places := range catalog {
+		index := &categoryIndex{places: places, grid: spatial.NewGrid(estimateCellDegrees)}
+		provider.indexes[category] = index
 		points := make([]orb.Point, len(places))
-		grid := spatial.NewGrid(estimateCellDegrees)
-		for index, place := range places {
-			points[index] = place.Point()
-			grid.Insert(index, place.Point().Bound())
+		for placeIndex, place := range places {
+			points[placeIndex] = place.Point()
+			index.grid.Insert(placeIndex, place.Point().Bound())
 		}
-		provider.indexes[category] = categoryIndex{places, network.SnapDestinations(points), grid}
+		tasks.Go(func() { index.destinations = network.SnapDestinations(points) })
 	}
+	tasks.Wait()
 	return provider
 }
 
