@@ -22,6 +22,7 @@ var (
 // batchWriter lets concurrent transactions share one commit, because syncing the disk takes far longer
 // than their statements. No caller returns before that commit is durable.
 type batchWriter struct {
+	// db has one connection, and only the holder of writeLock uses it.
 	db    *gorm.DB
 	queue chan *queuedTransaction
 	// writeLock is a channel so that a caller can wait for it and for its result at once.
@@ -71,8 +72,28 @@ func (w *batchWriter) commitBatchAndUnlock() {
 		<-w.writeLock
 	}()
 	if len(batch) > 0 {
-		commitErr = w.db.Transaction(func(db *gorm.DB) error { return executeBatch(db, batch) })
+		commitErr = commitBatch(w.db, batch)
 	}
+}
+
+// commitBatch takes SQLite's write lock before it reads. It avoids sql.Tx, which starts a goroutine for
+// itself and another for each query.
+func commitBatch(db *gorm.DB, batch []*queuedTransaction) error {
+	if err := db.Exec("BEGIN IMMEDIATE").Error; err != nil {
+		return err
+	}
+	isCommitted := false
+	defer func() {
+		if !isCommitted {
+			db.Exec("ROLLBACK") // This fails only when SQLite has already rolled back.
+		}
+	}()
+	if err := executeBatch(db, batch); err != nil {
+		return err
+	}
+	err := db.Exec("COMMIT").Error
+	isCommitted = err == nil
+	return err
 }
 
 // executeBatch gives each transaction a savepoint, so that its error undoes only its own changes.

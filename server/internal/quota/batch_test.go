@@ -6,9 +6,30 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
-
-	"nearfoot/server/internal/sqlitefile"
 )
+
+// newMemoryWriter has a table whose foreign key is checked at commit.
+func newMemoryWriter(t *testing.T) *batchWriter {
+	t.Helper()
+	db, pool, err := openDatabase(t.Context(), ":memory:")
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, pool.Close()) })
+	writer := newBatchWriter(db)
+	require.NoError(t, executeStatement(writer,
+		"CREATE TABLE items (id INTEGER PRIMARY KEY, parent_id REFERENCES items DEFERRABLE INITIALLY DEFERRED)"))
+	return writer
+}
+
+func executeStatement(writer *batchWriter, statement string) error {
+	return writer.runTransaction(func(db *gorm.DB) error { return db.Exec(statement).Error })
+}
+
+func listItemIDs(t *testing.T, writer *batchWriter) []int {
+	t.Helper()
+	var ids []int
+	require.NoError(t, writer.db.Table("items").Pluck("id", &ids).Error)
+	return ids
+}
 
 func TestFullQueueRejectsTransaction(t *testing.T) {
 	writer := newBatchWriter(nil)
@@ -19,13 +40,25 @@ func TestFullQueueRejectsTransaction(t *testing.T) {
 	assert.ErrorIs(t, writer.runTransaction(nil), ErrOverloaded)
 }
 
-func TestPanicReleasesWriteLock(t *testing.T) {
-	db, pool, err := sqlitefile.Open(":memory:", "")
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, pool.Close()) })
-	writer := newBatchWriter(db)
+func TestPanicRollsBackAndReleasesWriteLock(t *testing.T) {
+	writer := newMemoryWriter(t)
 
-	require.Panics(t, func() { _ = writer.runTransaction(func(*gorm.DB) error { panic("defect") }) })
+	require.Panics(t, func() {
+		_ = writer.runTransaction(func(db *gorm.DB) error {
+			db.Exec("INSERT INTO items (id) VALUES (1)")
+			panic("defect")
+		})
+	})
 
-	assert.NoError(t, writer.runTransaction(func(*gorm.DB) error { return nil }))
+	require.NoError(t, executeStatement(writer, "INSERT INTO items (id) VALUES (2)"))
+	assert.Equal(t, []int{2}, listItemIDs(t, writer))
+}
+
+func TestFailedCommitRollsBack(t *testing.T) {
+	writer := newMemoryWriter(t)
+
+	require.ErrorIs(t, executeStatement(writer, "INSERT INTO items VALUES (1, 99)"), gorm.ErrForeignKeyViolated)
+
+	require.NoError(t, executeStatement(writer, "INSERT INTO items (id) VALUES (2)"))
+	assert.Equal(t, []int{2}, listItemIDs(t, writer))
 }

@@ -80,7 +80,8 @@ func (tx *transaction) saveDeduction(quota *Quota) error {
 }
 
 func (tx *transaction) insertCharge(record charge) error {
-	err := tx.db.Create(&record).Error
+	err := tx.db.Exec("INSERT INTO charges (request_id, install_id, source, period_start) VALUES (?, ?, ?, ?)",
+		record.RequestID, record.InstallID, record.Source, record.PeriodStart).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return ErrDuplicateRequest
 	}

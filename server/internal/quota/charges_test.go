@@ -2,6 +2,8 @@ package quota_test
 
 import (
 	"context"
+	"os"
+	"path/filepath"
 	"strconv"
 	"sync"
 	"testing"
@@ -84,6 +86,32 @@ func TestBalanceSurvivesRestart(t *testing.T) {
 	user.openService()
 
 	assert.Equal(t, expected, user.getQuota())
+}
+
+func TestDeductionsDoNotGrowWriteAheadLog(t *testing.T) {
+	user := newInstall(t)
+	before, err := os.Stat(user.path + "-wal")
+	require.NoError(t, err)
+
+	user.deductSearches(5)
+
+	after, err := os.Stat(user.path + "-wal")
+	require.NoError(t, err)
+	assert.Equal(t, before.Size(), after.Size())
+}
+
+func TestDeductionSurvivesCrash(t *testing.T) {
+	user := newInstall(t)
+	user.deductSearches(2)
+	// A copy of the open files is what a killed process leaves.
+	crashDirectory := t.TempDir()
+	require.NoError(t, os.CopyFS(crashDirectory, os.DirFS(filepath.Dir(user.path))))
+	require.NoError(t, user.service.Close())
+
+	user.path = filepath.Join(crashDirectory, filepath.Base(user.path))
+	user.openService()
+
+	assert.Equal(t, balance{free: 3}, user.getBalance())
 }
 
 func TestRefundReturnsSearchToItsSource(t *testing.T) {

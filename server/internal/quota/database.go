@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	// Every commit is synced to disk, and every transaction takes the write lock before it reads.
+	// Every commit is synced to disk, and a migration takes the write lock before it reads.
 	databaseParameters = "_synchronous=FULL&_txlock=immediate&_busy_timeout=5000&_foreign_keys=on&_stmt_cache_size=32"
 	// With small pages a deduction writes less than one disk block. The size is fixed once WAL is on.
 	filePragmas = "PRAGMA page_size = 1024; PRAGMA journal_mode = WAL"

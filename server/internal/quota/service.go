@@ -5,7 +5,6 @@ import (
 	"context"
 	"database/sql"
 	"errors"
-	"fmt"
 	"log/slog"
 	"time"
 
@@ -25,14 +24,6 @@ type Service struct {
 	options Options
 	writer  *batchWriter
 	pool    *sql.DB
-}
-
-// transaction is one database transaction with one reading of the clock.
-type transaction struct {
-	db  *gorm.DB
-	now time.Time
-	// renewals holds the store's answer for each install whose period has ended.
-	renewals map[string]renewal
 }
 
 // OpenService opens or creates the database at path and applies its migrations.
@@ -78,30 +69,4 @@ func (s *Service) runTransaction(
 		}
 		renewals[due.installID] = s.verifyRenewal(ctx, due.storeTransactionIDs)
 	}
-}
-
-func (tx *transaction) loadQuota(installID string) (Quota, error) {
-	quota := Quota{InstallID: installID, FreeLeft: freeSearchCount, UpdatedAt: tx.now}
-	result := tx.db.Find(&quota)
-	if result.Error != nil {
-		return Quota{}, fmt.Errorf("load quota: %w", result.Error)
-	}
-	quota.isStored = result.RowsAffected > 0
-	if !quota.isRenewalDue(tx.now) {
-		return quota, nil
-	}
-	err := tx.renewSubscription(&quota)
-	return quota, err
-}
-
-func (tx *transaction) saveQuota(quota *Quota) error {
-	quota.UpdatedAt = tx.now
-	writeRow := tx.db.Create
-	if quota.isStored {
-		writeRow = tx.db.Save
-	}
-	if err := writeRow(quota).Error; err != nil {
-		return fmt.Errorf("save quota: %w", err)
-	}
-	return nil
 }
