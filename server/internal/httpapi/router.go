@@ -40,7 +40,7 @@ type Options struct {
 
 // NewRouter returns the engine with every route of the contract.
 func NewRouter(services Services, options Options) (*gin.Engine, error) {
-	validateRequest, err := newValidationMiddleware()
+	validateRequests, err := newValidationMiddleware()
 	if err != nil {
 		return nil, err
 	}
@@ -54,7 +54,7 @@ func NewRouter(services Services, options Options) (*gin.Engine, error) {
 	router.NoRoute(func(c *gin.Context) { writeError(c, errUnknownPath) })
 	router.NoMethod(func(c *gin.Context) { writeError(c, errUnknownMethod) })
 
-	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanic))
+	router.Use(growStack, logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanic))
 	router.Use(options.Middleware...)
 	router.Use(limitRate(options.RequestLimiter), limitSize, limitDuration(options.RequestTimeout))
 
@@ -64,7 +64,7 @@ func NewRouter(services Services, options Options) (*gin.Engine, error) {
 			HandlerErrorFunc:         writeError,
 			ResponseErrorHandlerFunc: writeError,
 		})
-	api.RegisterHandlersWithOptions(router.Group("", validateRequest), handler, api.GinServerOptions{
+	api.RegisterHandlersWithOptions(router.Group("", validateRequests), handler, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeInvalidRequest(c, err) },
 	})
 	return router, nil

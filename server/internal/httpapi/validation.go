@@ -10,13 +10,15 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/getkin/kin-openapi/routers/gorillamux"
+	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
-	ginmiddleware "github.com/oapi-codegen/gin-middleware"
 
 	"nearfoot/server/api"
 )
+
+// ginPatternReplacer converts /search/{id} to /search/:id.
+var ginPatternReplacer = strings.NewReplacer("{", ":", "}", "")
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
@@ -28,23 +30,33 @@ func newValidationMiddleware() (gin.HandlerFunc, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI contract: %w", err)
 	}
-	routes, err := gorillamux.NewRouter(contract)
-	if err != nil {
-		return nil, fmt.Errorf("index OpenAPI routes: %w", err)
-	}
-	options := &ginmiddleware.Options{
-		// The middleware keeps the structure of an error only when it arrives as a MultiError.
-		Options:           openapi3filter.Options{MultiError: true},
-		MultiErrorHandler: func(violations openapi3.MultiError) error { return violations[0] },
+	// Gin has already matched the route, so a lookup by its pattern replaces a second router.
+	pathItems := map[string]*openapi3.PathItem{}
+	for path, pathItem := range contract.Paths.Map() {
+		pathItems[ginPatternReplacer.Replace(path)] = pathItem
 	}
 	return func(c *gin.Context) {
-		err := ginmiddleware.ValidateRequestFromContext(c, routes, options)
+		err := validateRequest(c, contract, pathItems[c.FullPath()])
 		if errors.As(err, new(*http.MaxBytesError)) {
 			writeError(c, errBodyTooLarge)
 		} else if err != nil {
 			writeInvalidRequest(c, describeViolation(err))
 		}
 	}, nil
+}
+
+func validateRequest(c *gin.Context, contract *openapi3.T, pathItem *openapi3.PathItem) error {
+	pathParams := map[string]string{}
+	for _, param := range c.Params {
+		pathParams[param.Key] = param.Value
+	}
+	return openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
+		Request:    c.Request,
+		PathParams: pathParams,
+		Route:      &routers.Route{Spec: contract, PathItem: pathItem, Operation: pathItem.GetOperation(c.Request.Method)},
+		// The handler binds the validated value instead of decoding the body again.
+		Options: &openapi3filter.Options{KeepValidatedValue: true},
+	})
 }
 
 // describeViolation returns an error that names the field and its value.

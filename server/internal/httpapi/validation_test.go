@@ -54,6 +54,10 @@ func TestInvalidParameterIsNamed(t *testing.T) {
 	}
 }
 
+func TestPathParameterIsValidated(t *testing.T) {
+	assertInvalidRequest(t, newClient(t).SendRequest(http.MethodDelete, "/search/last", nil), `id is "last"`)
+}
+
 func TestInstallIDMustBeUUID(t *testing.T) {
 	client := newClient(t)
 	client.Header.Set("X-Install-Id", "me")
