@@ -2,7 +2,6 @@
 package ratings
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -28,7 +27,11 @@ type header struct {
 	placeID, rating, ratingCount, columnCount int
 }
 
-var headerSeparators = strings.NewReplacer("_", "", "-", "", " ", "")
+var (
+	headerSeparators = strings.NewReplacer("_", "", "-", "", " ", "")
+	// Excel's "CSV (Macintosh)" ends each row with a carriage return alone, which encoding/csv does not accept.
+	lineEndings = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+)
 
 // ReadCSV maps place IDs to ratings. The file has the columns place_id, rating and rating_count.
 func ReadCSV(file io.Reader) (map[string]Rating, error) {
@@ -36,8 +39,9 @@ func ReadCSV(file io.Reader) (map[string]Rating, error) {
 	if err != nil {
 		return nil, err
 	}
+	text := lineEndings.Replace(string(content))
 	for _, delimiter := range ",;\t" {
-		reader := csv.NewReader(bytes.NewReader(content))
+		reader := csv.NewReader(strings.NewReader(text))
 		reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
 		if columns, isFound := findHeader(reader); isFound {
 			return readRows(reader, columns)

@@ -17,6 +17,7 @@ func TestSpreadsheetVariantsGiveSameRatings(t *testing.T) {
 	for name, content := range map[string]string{
 		"clean":                headerRow + "node/1,4.3,1234\n",
 		"byte order mark":      "\uFEFF" + headerRow + "node/1,4.3,1234\r\n",
+		"carriage returns":     "place_id,rating,rating_count\rnode/1,4.3,1234\r",
 		"semicolons":           "place_id;rating;rating_count\nnode/1;4,3;1.234",
 		"tabs":                 "place_id\trating\trating_count\nnode/1\t4.3\t1 234",
 		"quoted commas":        headerRow + `node/1,"4,3","1,234"`,
