@@ -31,6 +31,8 @@ type Feature struct {
 	// Address and District are empty when unknown.
 	Address  string
 	District string
+	// Municipality is empty when unknown, and in a region with one town.
+	Municipality string
 	// Keywords are the postcodes and city names that a query may add to a name.
 	Keywords string
 	// IsNotable marks a feature that has a Wikidata or Wikipedia entry.

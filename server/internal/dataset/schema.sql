@@ -21,18 +21,19 @@ CREATE TABLE places (
 );
 
 CREATE TABLE features (
-    type        TEXT    NOT NULL,
-    type_label  TEXT    NOT NULL,
-    label       TEXT    NOT NULL,
-    other_names TEXT, -- JSON
-    lat         REAL    NOT NULL,
-    lon         REAL    NOT NULL,
-    address     TEXT    NOT NULL,
-    district    TEXT    NOT NULL,
-    keywords    TEXT    NOT NULL,
-    is_notable  BOOLEAN NOT NULL,
-    lines       BLOB, -- WKB
-    is_area     BOOLEAN NOT NULL
+    type         TEXT    NOT NULL,
+    type_label   TEXT    NOT NULL,
+    label        TEXT    NOT NULL,
+    other_names  TEXT, -- JSON
+    lat          REAL    NOT NULL,
+    lon          REAL    NOT NULL,
+    address      TEXT    NOT NULL,
+    district     TEXT    NOT NULL,
+    municipality TEXT    NOT NULL,
+    keywords     TEXT    NOT NULL,
+    is_notable   BOOLEAN NOT NULL,
+    lines        BLOB, -- WKB
+    is_area      BOOLEAN NOT NULL
 );
 
 CREATE TABLE graphs (

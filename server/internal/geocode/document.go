@@ -33,10 +33,11 @@ func createDocuments(features []dataset.Feature, v *vocabulary) []document {
 		for _, name := range feature.OtherNames {
 			names = append(names, addText(name))
 		}
+		context := feature.Address + " " + feature.District + " " + feature.Municipality + " " + feature.Keywords
 		documents[index] = document{
 			names:        names,
 			typeWords:    addSharedText(feature.TypeLabel),
-			contextWords: addSharedText(feature.Address + " " + feature.District + " " + feature.Keywords),
+			contextWords: addSharedText(context),
 		}
 	}
 	return documents

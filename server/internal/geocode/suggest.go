@@ -3,6 +3,7 @@ package geocode
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb"
@@ -115,11 +116,23 @@ func (i *Index) findCandidates(terms []*term) *bitset.BitSet {
 
 func (i *Index) createSuggestion(m match) Suggestion {
 	feature := &i.features[m.featureIndex]
-	detail := cmp.Or(feature.Address, feature.District)
+	detail := formatLocality(feature)
 	if m.nameIndex > 0 {
 		detail = joinLabels(feature.OtherNames[m.nameIndex-1], detail)
 	}
 	return Suggestion{feature.Label, joinLabels(feature.TypeLabel, detail), feature.Type, feature.Point()}
+}
+
+// formatLocality returns the address or the district of feature, then its municipality unless that repeats a name.
+func formatLocality(feature *dataset.Feature) string {
+	locality := cmp.Or(feature.Address, feature.District)
+	switch {
+	case feature.Municipality == "" || strings.EqualFold(feature.Municipality, cmp.Or(locality, feature.Label)):
+		return locality
+	case locality == "":
+		return feature.Municipality
+	}
+	return locality + ", " + feature.Municipality
 }
 
 func joinLabels(first, second string) string {

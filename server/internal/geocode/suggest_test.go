@@ -96,3 +96,25 @@ func TestNearerOfTwoEqualMatchesIsFirst(t *testing.T) {
 
 	assert.Equal(t, near, index.SuggestLocations("market", &near)[0].Point)
 }
+
+func TestMunicipalityNarrowsQuery(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{
+		{Label: "Carrer Major", Municipality: "Rubí"}, {Label: "Carrer Major", Municipality: "Gavà"},
+	})
+
+	suggestions := index.SuggestLocations("carrer major gava", nil)
+
+	require.Len(t, suggestions, 1)
+	assert.Contains(t, suggestions[0].SecondaryLabel, "Gavà")
+}
+
+func TestSecondaryLabelNamesMunicipalityOnce(t *testing.T) {
+	for district, expected := range map[string]string{
+		"Centre": "Street · Centre, Gavà", "Gavà": "Street · Gavà", "": "Street · Gavà",
+	} {
+		index := geocode.NewIndex([]dataset.Feature{
+			{Label: "Carrer Major", TypeLabel: "Street", District: district, Municipality: "Gavà"},
+		})
+		assert.Equal(t, expected, index.SuggestLocations("major", nil)[0].SecondaryLabel)
+	}
+}

@@ -30,6 +30,8 @@ type Options struct {
 	Bounds *orb.Bound
 	// IsSelected runs on several goroutines.
 	IsSelected func(Tags) bool
+	// IsSelectedBoundary, if set, selects relations of other types to be read as multipolygons.
+	IsSelectedBoundary func(Tags) bool
 	// VisitElement receives the selected nodes, then ways, then relations, on one goroutine.
 	VisitElement func(Element)
 }
@@ -108,7 +110,10 @@ func (s *scan) runPass(ctx context.Context, file io.ReadSeeker, elementType osm.
 }
 
 func (s *scan) readRelation(relation *osm.Relation) {
-	if tags := Tags(relation.Tags); !tags.HasValue("type", "multipolygon") || !s.IsSelected(tags) {
+	tags := Tags(relation.Tags)
+	isSelected := (tags.HasValue("type", "multipolygon") && s.IsSelected(tags)) ||
+		(s.IsSelectedBoundary != nil && s.IsSelectedBoundary(tags))
+	if !isSelected {
 		return
 	}
 	s.multipolygons = append(s.multipolygons, relation)

@@ -16,7 +16,7 @@ const (
 	districtCellDegrees = 0.005
 )
 
-// districtIndex finds the nearest center of a district or town. Extracts rarely hold whole boundaries.
+// districtIndex finds the nearest center of a district or town. Many have no boundary in an extract.
 type districtIndex struct {
 	districts []dataset.Feature
 	grid      *spatial.Grid
@@ -49,8 +49,9 @@ func (i districtIndex) findLabel(point orb.Point) string {
 	return label
 }
 
-// assignDistricts sets the District of each feature and adds the nearest town to its Keywords.
-func assignDistricts(features []dataset.Feature) {
+// assignDistricts sets the District and the Municipality of each feature, and adds the nearest town to
+// its Keywords.
+func assignDistricts(features []dataset.Feature, municipalities municipalityList) {
 	districts := newDistrictIndex(features, districtRadiusM, func(district dataset.Feature) bool {
 		return district.TypeLabel != cityLabel
 	})
@@ -61,6 +62,9 @@ func assignDistricts(features []dataset.Feature) {
 		feature := &features[index]
 		if feature.Type != dataset.FeatureDistrict {
 			feature.District = districts.findLabel(feature.Point())
+		}
+		if len(towns.districts) > 1 {
+			feature.Municipality = municipalities.findLabel(feature.Point())
 		}
 		if town := towns.findLabel(feature.Point()); !strings.Contains(feature.Keywords, town) {
 			feature.Keywords = strings.TrimSpace(feature.Keywords + " " + town)

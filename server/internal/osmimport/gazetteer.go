@@ -29,9 +29,10 @@ var mergeDistancesM = map[dataset.FeatureType]float64{
 }
 
 type gazetteerBuilder struct {
-	countryCode string
-	named       *duplicateFinder[osmfile.Element]
-	addresses   *duplicateFinder[addressPoint]
+	countryCode    string
+	named          *duplicateFinder[osmfile.Element]
+	addresses      *duplicateFinder[addressPoint]
+	municipalities municipalityList
 }
 
 // addressPoint is all that is kept of an element with an address, because a city has so many.
@@ -41,7 +42,11 @@ type addressPoint struct {
 }
 
 func newGazetteerBuilder(countryCode string) *gazetteerBuilder {
-	return &gazetteerBuilder{countryCode, newDuplicateFinder[osmfile.Element](), newDuplicateFinder[addressPoint]()}
+	return &gazetteerBuilder{
+		countryCode: countryCode,
+		named:       newDuplicateFinder[osmfile.Element](),
+		addresses:   newDuplicateFinder[addressPoint](),
+	}
 }
 
 func hasAddress(tags osmfile.Tags) bool {
@@ -49,6 +54,10 @@ func hasAddress(tags osmfile.Tags) bool {
 }
 
 func (b *gazetteerBuilder) addElement(element osmfile.Element) {
+	if isMunicipality(element.Tags) {
+		b.municipalities.addElement(element)
+		return
+	}
 	padBound := func(featureType dataset.FeatureType) orb.Bound {
 		return geo.BoundPad(element.Lines.Bound(), mergeDistancesM[featureType]/2)
 	}
@@ -103,7 +112,7 @@ func (b *gazetteerBuilder) buildFeatures(bounds orb.Bound) []dataset.Feature {
 	for _, group := range addressGroups {
 		features = append(features, createAddressFeature(group, namesByStreet[group[0].street]))
 	}
-	assignDistricts(features)
+	assignDistricts(features, b.municipalities)
 	return slices.DeleteFunc(features, func(feature dataset.Feature) bool { return !bounds.Contains(feature.Point()) })
 }
 

@@ -80,8 +80,9 @@ func scanInParallel(
 		})
 	}
 	headerBounds, err = osmfile.ScanElements(ctx, file, osmfile.Options{
-		Bounds:     bounds,
-		IsSelected: isRelevant,
+		Bounds:             bounds,
+		IsSelectedBoundary: isMunicipality,
+		IsSelected:         isRelevant,
 		VisitElement: func(element osmfile.Element) {
 			for _, queue := range queues {
 				queue <- element

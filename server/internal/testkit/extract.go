@@ -48,6 +48,11 @@ func (e *Extract) AddMultipolygon(tags string, wayIDs ...int64) {
 	e.relations = append(e.relations, element{tags: "type=multipolygon|" + tags, memberIDs: wayIDs})
 }
 
+// AddBoundary adds a relation of type boundary.
+func (e *Extract) AddBoundary(tags string, wayIDs ...int64) {
+	e.relations = append(e.relations, element{tags: "type=boundary|" + tags, memberIDs: wayIDs})
+}
+
 // BuildDataset imports the extract with bounds that reach 10 km from the origin.
 func (e *Extract) BuildDataset(tb testing.TB) *dataset.Dataset {
 	tb.Helper()
