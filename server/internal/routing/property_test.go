@@ -31,7 +31,8 @@ func drawGraph(t *rapid.T) contraction.Graph {
 	}
 	vertices := rapid.Int32Range(0, int32(len(graph.Vertices)-1))
 	for range rapid.IntRange(0, 20).Draw(t, "extraSegmentCount") {
-		graph.Segments = append(graph.Segments, contraction.Segment{From: vertices.Draw(t, "from"), To: vertices.Draw(t, "to")})
+		segment := contraction.Segment{From: vertices.Draw(t, "from"), To: vertices.Draw(t, "to")}
+		graph.Segments = append(graph.Segments, segment)
 	}
 	return graph
 }
