@@ -4,14 +4,64 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/paulmach/orb"
+
+	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/words"
 )
 
-const maxFallbackCount = 8
+const (
+	maxTruncationCount = 8
+	minStreetLength    = 5
+)
 
-// listFallbackQueries returns ever shorter forms of a pasted address, which often holds a country, a
-// postcode, a flat or a house number that the gazetteer lacks.
-func listFallbackQueries(text string) []string {
+// findMatchesWithFallback shortens text until it matches, because a pasted address often holds a
+// country, a postcode, a flat or a house number that the gazetteer lacks.
+func (i *Index) findMatchesWithFallback(text string, near *orb.Point) []match {
+	parser := queryParser{&i.vocabulary, map[string]*term{}}
+	findMatches := func(queryWords []string) []match { return i.findMatches(parser.parseQuery(queryWords), near) }
+
+	// The street in the typed town comes before its house number in other towns.
+	var streetMatches []match
+	for _, query := range append([]string{text}, listTruncatedQueries(text)...) {
+		typed := words.SplitText(query)
+		matches, numberIndex := findMatches(typed), findHouseNumber(typed)
+		if len(matches) == 0 && numberIndex >= 0 {
+			matches = findMatches(append(removeNumbers(typed), typed[numberIndex]))
+		}
+		if len(matches) > 0 {
+			return append(streetMatches, matches...)
+		}
+		if streetMatches == nil && numberIndex >= 0 {
+			streetMatches = i.keepLeadingStreet(findMatches(removeNumbers(typed)))
+		}
+	}
+	return streetMatches
+}
+
+// findHouseNumber returns the index of the first number, or -1 when the other words are too short for a street.
+func findHouseNumber(typed []string) int {
+	if len(strings.Join(removeNumbers(typed), "")) < minStreetLength {
+		return -1
+	}
+	return slices.IndexFunc(typed, words.IsNumber)
+}
+
+func removeNumbers(typed []string) []string {
+	return slices.DeleteFunc(slices.Clone(typed), words.IsNumber)
+}
+
+// keepLeadingStreet returns the first of matches if it is a street, or nil.
+func (i *Index) keepLeadingStreet(matches []match) []match {
+	if len(matches) == 0 || i.features[matches[0].featureIndex].Type != dataset.FeatureStreet {
+		return nil
+	}
+	return matches[:1]
+}
+
+// listTruncatedQueries removes the comma-separated parts of text one by one, then the words from its
+// house number on.
+func listTruncatedQueries(text string) []string {
 	var queries []string
 	parts := strings.Split(text, ",")
 	isHouseNumberLast := len(parts) > 2 && words.IsNumber(strings.TrimSpace(parts[len(parts)-1])) &&
@@ -27,10 +77,10 @@ func listFallbackQueries(text string) []string {
 
 	remaining := words.SplitText(parts[0])
 	numberIndex := slices.IndexFunc(remaining, words.IsNumber)
-	if numberIndex > 0 && len(strings.Join(remaining[:numberIndex], "")) >= minTypoQueryLength {
+	if numberIndex > 0 && len(strings.Join(remaining[:numberIndex], "")) >= minStreetLength {
 		for length := len(remaining) - 1; length >= numberIndex; length-- {
 			queries = append(queries, strings.Join(remaining[:length], " "))
 		}
 	}
-	return queries[max(0, len(queries)-maxFallbackCount):]
+	return queries[max(0, len(queries)-maxTruncationCount):]
 }

@@ -6,6 +6,8 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/bits-and-blooms/bitset"
+
 	"nearfoot/server/internal/words"
 )
 
@@ -32,6 +34,8 @@ type term struct {
 	matchedWords []wordID
 	// qualities is indexed by wordID.
 	qualities []float32
+	// featureSets caches the result of findFeatures, because the forms of one query share most terms.
+	featureSets [scopeCount]*bitset.BitSet
 }
 
 func (t *term) setQuality(word wordID, quality float32) {
@@ -47,9 +51,8 @@ type queryParser struct {
 	termsByWord map[string]*term
 }
 
-// parseQuery returns the terms of text as typed, then those of each other tokenization of it.
-func (p queryParser) parseQuery(text string) [][]*term {
-	typed := words.SplitText(text)
+// parseQuery returns the terms of the typed words, then those of each other tokenization of them.
+func (p queryParser) parseQuery(typed []string) [][]*term {
 	typed = typed[:min(len(typed), maxWordCount)]
 	allowsTypo := utf8.RuneCountInString(strings.Join(typed, "")) >= minTypoQueryLength
 

@@ -5,11 +5,9 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb"
 
 	"nearfoot/server/internal/dataset"
-	"nearfoot/server/internal/words"
 )
 
 const (
@@ -38,16 +36,8 @@ func (i *Index) SuggestLocations(text string, near *orb.Point) []Suggestion {
 		label, _ := i.FindLabel(point)
 		return []Suggestion{{formatCoordinates(point), joinLabels("Coordinates", label), dataset.FeatureCoordinates, point}}
 	}
-	var matches []match
-	parser := queryParser{&i.vocabulary, map[string]*term{}}
-	for _, query := range append([]string{text}, listFallbackQueries(text)...) {
-		if matches = i.findMatches(parser.parseQuery(query), near); len(matches) > 0 {
-			break
-		}
-	}
-
 	suggestions := make([]Suggestion, 0, maxSuggestionCount)
-	for _, m := range matches {
+	for _, m := range i.findMatchesWithFallback(text, near) {
 		next := i.createSuggestion(m)
 		isRepeated := slices.ContainsFunc(suggestions, func(previous Suggestion) bool {
 			return previous.Label == next.Label &&
@@ -88,30 +78,6 @@ func insertMatch(matches []match, next match) []match {
 	}
 	matches = slices.Insert(matches, index, next)
 	return matches[:min(len(matches), maxMatchCount)]
-}
-
-// findCandidates returns the features that have a word for every term.
-func (i *Index) findCandidates(terms []*term) *bitset.BitSet {
-	sources := []postings{i.namePostings}
-	if len(terms) > 1 {
-		sources = append(sources, i.contextPostings)
-		if slices.ContainsFunc(terms, func(t *term) bool { return words.IsNumber(t.word) }) {
-			sources = append(sources, i.addressPostings)
-		}
-	}
-	candidates := bitset.New(uint(len(i.features))).SetAll()
-	for _, t := range terms {
-		hasTerm := bitset.New(candidates.Len())
-		for _, word := range t.matchedWords {
-			for _, source := range sources {
-				for _, featureIndex := range source[word] {
-					hasTerm.Set(uint(featureIndex))
-				}
-			}
-		}
-		candidates.InPlaceIntersection(hasTerm)
-	}
-	return candidates
 }
 
 func (i *Index) createSuggestion(m match) Suggestion {

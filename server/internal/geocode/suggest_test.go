@@ -23,7 +23,7 @@ func TestFirstSuggestionInHelsinki(t *testing.T) {
 		"Bulevardi 13": {
 			"13 Bulevardi", "Bulevardi 13", "Bulevardi 13, 00120 Helsinki", "bulevardi 13 helsinki",
 			"Bulevardi, 13, Finland", "Bulevardi 13 B 27 Helsinki Finland", "Finland, Helsinki, Bulevardi, 13",
-			"Bulevarden 13",
+			"Bulevarden 13", "Bulevardi 13, 00999 Helsinki",
 		},
 		"Bulevardi": {"Bulevardi 999"},
 	} {
@@ -117,4 +117,13 @@ func TestSecondaryLabelNamesMunicipalityOnce(t *testing.T) {
 		})
 		assert.Equal(t, expected, index.SuggestLocations("major", nil)[0].SecondaryLabel)
 	}
+}
+
+func TestStreetInTypedTownWinsOverAddressInAnother(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{
+		{Type: dataset.FeatureAddress, Label: "Carrer Major 12", Municipality: "Rubí"},
+		{Type: dataset.FeatureStreet, Label: "Carrer Major", Municipality: "Gavà"},
+	})
+
+	assert.Equal(t, "Carrer Major", index.SuggestLocations("Carrer Major 12, 08850 Gavà", nil)[0].Label)
 }

@@ -2,6 +2,7 @@ package geocode
 
 import (
 	"maps"
+	"math/bits"
 	"slices"
 	"strings"
 
@@ -23,8 +24,10 @@ type wordID int32
 
 // vocabulary numbers the distinct words of the gazetteer.
 type vocabulary struct {
-	ids   map[string]wordID
-	runes [][]rune
+	ids map[string]wordID
+	// runes and letterMasks are indexed by wordID.
+	runes       [][]rune
+	letterMasks []uint64
 	// sortedWords is set by sortWords, after the last addText.
 	sortedWords []string
 }
@@ -37,6 +40,7 @@ func (v *vocabulary) addText(text string) []wordID {
 		if !exists {
 			id = wordID(len(v.runes))
 			v.ids[word], v.runes = id, append(v.runes, []rune(word))
+			v.letterMasks = append(v.letterMasks, getLetterMask(word))
 		}
 		ids[index] = id
 	}
@@ -59,12 +63,8 @@ func (v *vocabulary) findByPrefix(prefix string) []string {
 // createTerm finds the indexed words that a typed word can mean.
 func (v *vocabulary) createTerm(typed string, allowsTypo, allowsPrefix bool) *term {
 	created := &term{word: typed, qualities: make([]float32, len(v.runes))}
-	if typedRunes := []rune(typed); allowsTypo && !words.IsNumber(typed) {
-		for id, indexedRunes := range v.runes {
-			if quality := matchTypo(typedRunes, indexedRunes); quality > 0 {
-				created.setQuality(wordID(id), quality)
-			}
-		}
+	if allowsTypo && !words.IsNumber(typed) {
+		v.addTypoMatches(created)
 	}
 	if allowsPrefix {
 		for _, word := range v.findByPrefix(typed) {
@@ -77,6 +77,26 @@ func (v *vocabulary) createTerm(typed string, allowsTypo, allowsPrefix bool) *te
 	return created
 }
 
+func (v *vocabulary) addTypoMatches(t *term) {
+	typedRunes, typedMask := []rune(t.word), getLetterMask(t.word)
+	for id, indexedMask := range v.letterMasks {
+		if bits.OnesCount64(typedMask&^indexedMask) > 1 {
+			continue // One edit explains only one letter that the indexed word lacks. Most words end here.
+		}
+		if quality := matchTypo(typedRunes, v.runes[id]); quality > 0 {
+			t.setQuality(wordID(id), quality)
+		}
+	}
+}
+
+// getLetterMask sets one bit for each letter of word. Different letters can share a bit.
+func getLetterMask(word string) (mask uint64) {
+	for _, letter := range word {
+		mask |= 1 << (letter % 64)
+	}
+	return mask
+}
+
 // matchTypo returns the quality with which typed matches indexed, or its start, after one edit, or 0.
 func matchTypo(typed, indexed []rune) float32 {
 	allowsPrefix := len(typed) >= minTypoPrefixLength
@@ -84,7 +104,7 @@ func matchTypo(typed, indexed []rune) float32 {
 		typed, indexed = typed[1:], indexed[1:]
 	}
 	if len(typed) > 1 && !slices.Contains(indexed[:min(len(indexed), 3)], typed[1]) {
-		return 0 // One edit moves the next letter by one position at most. Most words end here.
+		return 0 // One edit moves the next letter by one position at most.
 	}
 	return matchEdit(typed, indexed, allowsPrefix)
 }
