@@ -18,7 +18,7 @@ const (
 	// A component that is tiny beside the longest is more often a mapping gap than an island, so it loses
 	// to a way of the main network that is up to minorComponentPenaltyM farther.
 	minorComponentShare    = 0.01
-	minorComponentPenaltyM = 60
+	minorComponentPenaltyM = 100
 	snapCellDegrees        = 0.0005
 )
 

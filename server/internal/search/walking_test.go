@@ -128,6 +128,18 @@ func TestStartOnLongDisconnectedPlatformSnapsToStreet(t *testing.T) {
 	assert.Equal(t, []int{120}, listDistances(t, extract))
 }
 
+func TestStartInGatedEstateSnapsToCityNetwork(t *testing.T) {
+	extract := &testkit.Extract{}
+	extract.AddNode(100, 90, cafeTags)
+	addEastWestWay(extract, "highway=service", 0)
+	junction := addEastWestWay(extract, streetTags, 90)
+	for index := range 30 {
+		extract.AddWay(streetTags, junction, extract.AddNode(float64(index-1000), 9000, ""))
+	}
+
+	assert.Equal(t, []int{190}, listDistances(t, extract))
+}
+
 func TestStartAndCafeBesideOneSegmentAreConnectedDirectly(t *testing.T) {
 	extract := &testkit.Extract{}
 	extract.AddNode(60, 0, cafeTags)
