@@ -19,15 +19,6 @@ const (
 	maxTokenizationCount = 5
 )
 
-// spellingReplacer expands the common contractions that are not prefixes, and German ae, oe and ue.
-var spellingReplacer = strings.NewReplacer(
-	" rd ", " road ", " blvd ", " boulevard ", " bd ", " boulevard ", " stn ", " station ",
-	" hbf ", " hauptbahnhof ", " bhf ", " bahnhof ",
-	" avda ", " av ", " pg ", " passeig ", " pza ", " plaza ", " ctra ", " carretera ", " calle ", " carrer ",
-	" пр т ", " проспект ", " б р ", " бульвар ", " д ", " ", " дом ", " ", " метро ", " metro ",
-	"ae", "a", "oe", "o", "ue", "u",
-)
-
 // term is a typed word with the indexed words that it can mean.
 type term struct {
 	word         string
@@ -83,8 +74,7 @@ func isNumberSuffix(tokenization []string, index int) bool {
 // listTokenizations returns typed, its other spelling, and the variants with one space removed
 // ("haupt strasse") or added ("kmarket") that the vocabulary supports.
 func (v *vocabulary) listTokenizations(typed []string) [][]string {
-	respelled := strings.Fields(spellingReplacer.Replace(" " + strings.Join(typed, " ") + " "))
-	variants := slices.CompactFunc([][]string{typed, respelled}, slices.Equal)
+	variants := slices.CompactFunc([][]string{typed, respellWords(typed)}, slices.Equal)
 	for index := 1; index < len(typed); index++ {
 		if joined := typed[index-1] + typed[index]; !words.IsNumber(joined) && len(v.findByPrefix(joined)) > 0 {
 			variants = append(variants, slices.Replace(slices.Clone(typed), index-1, index+1, joined))

@@ -25,6 +25,7 @@ func TestFirstSuggestionInHelsinki(t *testing.T) {
 			"Bulevardi, 13, Finland", "Bulevardi 13 B 27 Helsinki Finland", "Finland, Helsinki, Bulevardi, 13",
 			"Bulevarden 13", "Bulevardi 13, 00999 Helsinki",
 		},
+		"00120":     {"00120", "00120 Helsinki"},
 		"Bulevardi": {"Bulevardi 999"},
 	} {
 		for _, text := range texts {
@@ -82,6 +83,7 @@ func TestNameIsFoundAsPeopleTypeIt(t *testing.T) {
 		"Hauptstraße": "hauptstrasse", "Тверская улица": "ул тверская", "Ακρόπολης": "ΑΚΡΟΠΟΛΗΣ", "東京中央駅": "中央駅",
 		"Paral·lel": "parallel", "McDonald's": "mcdonalds", "K-Market": "kmarket", "Łódź": "lodz",
 		"Römerkreis Süd": "Roemerkreis Sued", "Passeig de Gràcia": "Pg. de Gracia", "проспект Мира": "пр-т Мира",
+		"Columbia Road Northwest": "Columbia Rd NW", "Saint Paul's": "St Pauls", "Ленинский проспект 4": "Ленинский пр-т, д. 4",
 	} {
 		index := geocode.NewIndex([]dataset.Feature{{Label: label}})
 		assert.Len(t, index.SuggestLocations(text, nil), 1, text)
@@ -126,4 +128,10 @@ func TestStreetInTypedTownWinsOverAddressInAnother(t *testing.T) {
 	})
 
 	assert.Equal(t, "Carrer Major", index.SuggestLocations("Carrer Major 12, 08850 Gavà", nil)[0].Label)
+}
+
+func TestOtherStreetLetterOrQuadrantIsNoTypo(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{{Label: "800 K Street NW"}, {Label: "800 F Street SW"}})
+
+	assert.Empty(t, index.SuggestLocations("800 F St NW", nil))
 }

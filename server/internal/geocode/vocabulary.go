@@ -5,6 +5,7 @@ import (
 	"math/bits"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"nearfoot/server/internal/words"
 )
@@ -63,7 +64,7 @@ func (v *vocabulary) findByPrefix(prefix string) []string {
 // createTerm finds the indexed words that a typed word can mean.
 func (v *vocabulary) createTerm(typed string, allowsTypo, allowsPrefix bool) *term {
 	created := &term{word: typed, qualities: make([]float32, len(v.runes))}
-	if allowsTypo && !words.IsNumber(typed) {
+	if allowsTypo && canHaveTypo(typed) {
 		v.addTypoMatches(created)
 	}
 	if allowsPrefix {
@@ -71,10 +72,18 @@ func (v *vocabulary) createTerm(typed string, allowsTypo, allowsPrefix bool) *te
 			created.setQuality(v.ids[word], qualityPrefix)
 		}
 	}
-	if id, exists := v.ids[typed]; exists {
-		created.setQuality(id, qualityExact)
+	for _, word := range []string{typed, synonyms[typed]} {
+		if id, exists := v.ids[word]; exists {
+			created.setQuality(id, qualityExact)
+		}
 	}
 	return created
+}
+
+// canHaveTypo is false where one edit names another address, as in 13, the F of "F Street" and NW.
+func canHaveTypo(typed string) bool {
+	letterCount := utf8.RuneCountInString(typed)
+	return !words.IsNumber(typed) && letterCount > 1 && (letterCount > 2 || synonyms[typed] == "")
 }
 
 func (v *vocabulary) addTypoMatches(t *term) {

@@ -53,7 +53,7 @@ func (i districtIndex) findLabel(point orb.Point) string {
 // its Keywords.
 func assignDistricts(features []dataset.Feature, municipalities municipalityList) {
 	districts := newDistrictIndex(features, districtRadiusM, func(district dataset.Feature) bool {
-		return district.TypeLabel != cityLabel
+		return district.TypeLabel != cityLabel && district.TypeLabel != postcodeLabel
 	})
 	towns := newDistrictIndex(features, townRadiusM, func(district dataset.Feature) bool {
 		return district.TypeLabel == cityLabel || district.TypeLabel == townLabel

@@ -33,6 +33,7 @@ type gazetteerBuilder struct {
 	named          *duplicateFinder[osmfile.Element]
 	addresses      *duplicateFinder[addressPoint]
 	municipalities municipalityList
+	postcodes      postcodePoints
 }
 
 // addressPoint is all that is kept of an element with an address, because a city has so many.
@@ -46,6 +47,7 @@ func newGazetteerBuilder(countryCode string) *gazetteerBuilder {
 		countryCode: countryCode,
 		named:       newDuplicateFinder[osmfile.Element](),
 		addresses:   newDuplicateFinder[addressPoint](),
+		postcodes:   postcodePoints{},
 	}
 }
 
@@ -58,6 +60,7 @@ func (b *gazetteerBuilder) addElement(element osmfile.Element) {
 		b.municipalities.addElement(element)
 		return
 	}
+	b.postcodes.addElement(element)
 	padBound := func(featureType dataset.FeatureType) orb.Bound {
 		return geo.BoundPad(element.Lines.Bound(), mergeDistancesM[featureType]/2)
 	}
@@ -94,7 +97,7 @@ func listMergeKeys(featureType dataset.FeatureType, tags osmfile.Tags) []string 
 // buildFeatures returns the features whose center is inside bounds.
 func (b *gazetteerBuilder) buildFeatures(bounds orb.Bound) []dataset.Feature {
 	namedGroups, addressGroups := b.named.listGroups(), b.addresses.listGroups()
-	features := make([]dataset.Feature, 0, len(namedGroups)+len(addressGroups))
+	features := make([]dataset.Feature, 0, len(namedGroups)+len(addressGroups)+len(b.postcodes))
 	var stationBuildings []dataset.Feature
 	namesByStreet := map[string][]string{}
 	for _, group := range namedGroups {
@@ -112,6 +115,7 @@ func (b *gazetteerBuilder) buildFeatures(bounds orb.Bound) []dataset.Feature {
 	for _, group := range addressGroups {
 		features = append(features, createAddressFeature(group, namesByStreet[group[0].street]))
 	}
+	features = append(features, b.postcodes.listFeatures()...)
 	assignDistricts(features, b.municipalities)
 	return slices.DeleteFunc(features, func(feature dataset.Feature) bool { return !bounds.Contains(feature.Point()) })
 }
