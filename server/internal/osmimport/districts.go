@@ -1,7 +1,9 @@
 package osmimport
 
 import (
+	"slices"
 	"strings"
+	"sync"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
@@ -14,6 +16,7 @@ const (
 	districtRadiusM     = 2000
 	townRadiusM         = 8000
 	districtCellDegrees = 0.005
+	assignmentBatchSize = 10_000
 )
 
 // districtIndex finds the nearest center of a district or town. Many have no boundary in an extract.
@@ -58,8 +61,7 @@ func assignDistricts(features []dataset.Feature, municipalities municipalityList
 	towns := newDistrictIndex(features, townRadiusM, func(district dataset.Feature) bool {
 		return district.TypeLabel == cityLabel || district.TypeLabel == townLabel
 	})
-	for index := range features {
-		feature := &features[index]
+	assignFeature := func(feature *dataset.Feature) {
 		if feature.Type != dataset.FeatureDistrict {
 			feature.District = districts.findLabel(feature.Point())
 		}
@@ -70,4 +72,13 @@ func assignDistricts(features []dataset.Feature, municipalities municipalityList
 			feature.Keywords = strings.TrimSpace(feature.Keywords + " " + town)
 		}
 	}
+	var tasks sync.WaitGroup
+	for batch := range slices.Chunk(features, assignmentBatchSize) {
+		tasks.Go(func() {
+			for index := range batch {
+				assignFeature(&batch[index])
+			}
+		})
+	}
+	tasks.Wait()
 }

@@ -6,7 +6,6 @@ import (
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
-	"github.com/paulmach/orb/planar"
 )
 
 // FindNearestOnSegment returns the point between from and to that is nearest to point on the ground.
@@ -36,11 +35,19 @@ func FindNearestOnLines(lines orb.MultiLineString, point orb.Point) (nearest orb
 	return nearest, distanceM
 }
 
-// IsInsideOutline reports whether an odd number of the rings of outline contain point.
+// IsInsideOutline reports whether a ray east of point crosses the rings of outline an odd number of
+// times. planar.RingContains takes several times as long, because it measures the bound on every call.
 func IsInsideOutline(outline orb.MultiLineString, point orb.Point) bool {
 	isInside := false
 	for _, ring := range outline {
-		isInside = isInside != planar.RingContains(orb.Ring(ring), point)
+		from := ring[len(ring)-1]
+		for _, to := range ring {
+			if (from.Lat() > point.Lat()) != (to.Lat() > point.Lat()) {
+				crossingLon := from.Lon() + (point.Lat()-from.Lat())/(to.Lat()-from.Lat())*(to.Lon()-from.Lon())
+				isInside = isInside != (crossingLon > point.Lon())
+			}
+			from = to
+		}
 	}
 	return isInside
 }
