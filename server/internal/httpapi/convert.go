@@ -8,6 +8,7 @@ import (
 	"nearfoot/server/api"
 	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/geocode"
+	"nearfoot/server/internal/hours"
 	"nearfoot/server/internal/quota"
 	"nearfoot/server/internal/search"
 )
@@ -23,15 +24,15 @@ func convertSearchRequest(request *api.SearchRequest) search.Query {
 	}
 }
 
-func convertResults(results []search.Result) []api.PlaceResult {
-	converted := make([]api.PlaceResult, len(results))
-	for index, result := range results {
-		converted[index] = convertResult(result)
+func convertResults(outcome search.Outcome) []api.PlaceResult {
+	converted := make([]api.PlaceResult, len(outcome.Results))
+	for index, result := range outcome.Results {
+		converted[index] = convertResult(&outcome, result)
 	}
 	return converted
 }
 
-func convertResult(result search.Result) api.PlaceResult {
+func convertResult(outcome *search.Outcome, result search.Result) api.PlaceResult {
 	place := api.PlaceResult{
 		PlaceID:     result.ID,
 		Name:        result.Name,
@@ -49,17 +50,21 @@ func convertResult(result search.Result) api.PlaceResult {
 	if result.Route != nil {
 		place.WalkSource, place.RoutePolyline = api.PlaceResultWalkSourceRoute, new(encodeRoute(result.Route))
 	}
-	if status := result.Status; status != nil {
+	if status := outcome.GetStatus(result); status != nil {
 		place.IsOpenNow, place.IsOpenOnArrival = &status.IsOpenNow, &status.IsOpenOnArrival
 		place.IsAlwaysOpen = status.IsAlwaysOpen
 		place.ClosesAt, place.OpensAt = convertZeroToNil(status.ClosesAt), convertZeroToNil(status.OpensAt)
-		intervals := make([]api.OpeningInterval, len(result.Intervals))
-		for index, interval := range result.Intervals {
-			intervals[index] = api.OpeningInterval{Day: int(interval.Weekday), Open: interval.Open, Close: interval.Close}
-		}
-		place.WeeklyHours = &intervals
+		place.WeeklyHours = new(convertIntervals(result.Schedule.ListIntervals(outcome.Week)))
 	}
 	return place
+}
+
+func convertIntervals(intervals []hours.Interval) []api.OpeningInterval {
+	converted := make([]api.OpeningInterval, len(intervals))
+	for index, interval := range intervals {
+		converted[index] = api.OpeningInterval{Day: int(interval.Weekday), Open: interval.Open, Close: interval.Close}
+	}
+	return converted
 }
 
 func convertZeroToNil[T comparable](value T) *T {

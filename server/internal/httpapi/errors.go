@@ -73,5 +73,9 @@ func writeInvalidRequest(c *gin.Context, err error) {
 }
 
 func writePanic(c *gin.Context, recovered any) {
-	writeError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+	writeError(c, newPanicError(recovered))
+}
+
+func newPanicError(recovered any) error {
+	return fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
 }

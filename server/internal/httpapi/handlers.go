@@ -35,7 +35,7 @@ func (h *handlers) SearchPlaces(
 	if err != nil {
 		return nil, err
 	}
-	results := convertResults(outcome.Results)
+	response := startSearchResponse(outcome, h.region.TimeZone)
 
 	balance, err := h.Quotas.DeductSearch(getRequestContext(ctx), quota.Deduction{
 		InstallID:    request.Params.XInstallID.String(),
@@ -50,13 +50,8 @@ func (h *handlers) SearchPlaces(
 	if err != nil {
 		return nil, err
 	}
-	return api.SearchPlaces200JSONResponse{
-		Results:        results,
-		Quota:          convertQuota(balance),
-		FetchedAt:      outcome.SearchedAt.UTC(),
-		TimeZone:       h.region.TimeZone,
-		ExcludedCounts: convertExcludedCounts(outcome.ExcludedCounts),
-	}, nil
+	response.envelope.Quota = convertQuota(balance)
+	return response, nil
 }
 
 func (h *handlers) RefundSearch(

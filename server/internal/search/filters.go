@@ -26,11 +26,9 @@ const (
 	ExcludedUnrated
 )
 
-// checkHours takes a nil status for unknown hours.
+// checkHours applies when OpenNow or MinOpenMin is set. status is nil for unknown hours.
 func (f Filters) checkHours(status *hours.Status, arrival time.Time) Exclusion {
 	switch {
-	case !f.OpenNow && f.MinOpenMin == nil:
-		return notExcluded
 	case status == nil:
 		return ExcludedHoursUnknown
 	case f.OpenNow && !status.IsOpenNow:

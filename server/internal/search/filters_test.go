@@ -48,10 +48,10 @@ func TestOpenNowKeepsPlaceThatClosesBeforeArrival(t *testing.T) {
 	data := createStreet(cafe{distanceM: 2000, openingHours: "09:00-22:00"})
 	query := search.Query{MaxWalkMin: 30, Filters: search.Filters{OpenNow: true}}
 
-	results := findCafes(t, data, "2027-01-11T21:40:00+02:00", query).Results
+	outcome := findCafes(t, data, "2027-01-11T21:40:00+02:00", query)
 
-	require.Len(t, results, 1)
-	assert.False(t, results[0].Status.IsOpenOnArrival)
+	require.Len(t, outcome.Results, 1)
+	assert.False(t, outcome.GetStatus(outcome.Results[0]).IsOpenOnArrival)
 }
 
 func TestMinRatingIsInclusiveAndRejectsUnratedPlaces(t *testing.T) {

@@ -35,9 +35,6 @@ type Result struct {
 	WalkMin   int
 	// Route is nil for an estimated walk.
 	Route orb.LineString
-	// Status and Intervals are nil when the hours are unknown.
-	Status    *hours.Status
-	Intervals []hours.Interval
 }
 
 // Outcome is the answer to a Query.
@@ -45,8 +42,9 @@ type Outcome struct {
 	Results []Result
 	// ExcludedCounts is nil for a full list, because that search stops before it has seen every place.
 	ExcludedCounts map[Exclusion]int
-	// SearchedAt is the time at which the hours were evaluated.
+	// SearchedAt is the time at which the hours are evaluated, and Week holds the days around it.
 	SearchedAt time.Time
+	Week       *hours.Week
 }
 
 // Service runs searches in one region.
@@ -67,12 +65,12 @@ func (s *Service) FindPlaces(ctx context.Context, query Query) (Outcome, error) 
 		ExcludedCounts: map[Exclusion]int{},
 		SearchedAt:     s.Now().Truncate(time.Minute),
 	}
-	week := s.Calendar.GetWeek(outcome.SearchedAt)
+	outcome.Week = s.Calendar.GetWeek(outcome.SearchedAt)
 
 	maxWalkMin := query.MaxWalkMin
 	err := s.Provider.VisitCandidates(ctx, query, func(candidate Candidate) int {
 		if getWalkMin(candidate.DistanceM) <= maxWalkMin {
-			outcome.addCandidate(candidate, query.Filters, week)
+			outcome.addCandidate(candidate, query.Filters)
 		}
 		if len(outcome.Results) == maxResultCount {
 			// Only a place that ties with the last one in minutes can still enter, by its rating.
@@ -87,22 +85,28 @@ func (s *Service) FindPlaces(ctx context.Context, query Query) (Outcome, error) 
 	if len(outcome.Results) == maxResultCount {
 		outcome.ExcludedCounts = nil
 	}
-	for index, result := range outcome.Results {
-		if result.Schedule != nil {
-			outcome.Results[index].Intervals = result.Schedule.ListIntervals(week)
-		}
-	}
 	return outcome, nil
 }
 
-// addCandidate counts candidate as excluded, or inserts it in order if it is among the best so far.
-func (o *Outcome) addCandidate(candidate Candidate, filters Filters, week *hours.Week) {
-	result := Result{Place: candidate.Place, DistanceM: candidate.DistanceM, WalkMin: getWalkMin(candidate.DistanceM)}
-	arrival := o.SearchedAt.Add(time.Duration(result.WalkMin) * time.Minute)
-	if result.Schedule != nil {
-		result.Status = new(result.Schedule.GetStatus(week, arrival))
+// GetStatus evaluates the hours of result for its arrival. It returns nil when they are unknown.
+func (o *Outcome) GetStatus(result Result) *hours.Status {
+	if result.Schedule == nil {
+		return nil
 	}
-	exclusion := cmp.Or(filters.checkHours(result.Status, arrival), filters.checkRating(result.Rating))
+	return new(result.Schedule.GetStatus(o.Week, o.getArrival(result)))
+}
+
+func (o *Outcome) getArrival(result Result) time.Time {
+	return o.SearchedAt.Add(time.Duration(result.WalkMin) * time.Minute)
+}
+
+// addCandidate counts candidate as excluded, or inserts it in order if it is among the best so far.
+func (o *Outcome) addCandidate(candidate Candidate, filters Filters) {
+	result := Result{Place: candidate.Place, DistanceM: candidate.DistanceM, WalkMin: getWalkMin(candidate.DistanceM)}
+	exclusion := filters.checkRating(result.Rating)
+	if filters.OpenNow || filters.MinOpenMin != nil {
+		exclusion = cmp.Or(filters.checkHours(o.GetStatus(result), o.getArrival(result)), exclusion)
+	}
 	if exclusion != notExcluded {
 		o.ExcludedCounts[exclusion]++
 		return

@@ -1,0 +1,53 @@
+package httpapi
+
+import (
+	"bytes"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"net/http"
+	"sync"
+
+	"nearfoot/server/api"
+	"nearfoot/server/internal/search"
+)
+
+// searchResponse encodes its results in the background, while the deduction waits for the disk.
+type searchResponse struct {
+	// envelope holds every field but Results.
+	envelope       api.SearchResponse
+	encoding       sync.WaitGroup
+	encodedResults []byte
+	encodingErr    error
+}
+
+// startSearchResponse returns a response that lacks only envelope.Quota.
+func startSearchResponse(outcome search.Outcome, timeZone string) *searchResponse {
+	response := &searchResponse{envelope: api.SearchResponse{
+		FetchedAt:      outcome.SearchedAt.UTC(),
+		TimeZone:       timeZone,
+		ExcludedCounts: convertExcludedCounts(outcome.ExcludedCounts),
+	}}
+	response.encoding.Go(func() {
+		defer func() { // Gin recovers only the goroutine of the request.
+			if recovered := recover(); recovered != nil {
+				response.encodingErr = newPanicError(recovered)
+			}
+		}()
+		response.encodedResults, response.encodingErr = json.Marshal(convertResults(outcome))
+	})
+	return response
+}
+
+// VisitSearchPlacesResponse implements api.SearchPlacesResponseObject.
+func (r *searchResponse) VisitSearchPlacesResponse(w http.ResponseWriter) error {
+	envelope, err := json.Marshal(r.envelope)
+	r.encoding.Wait()
+	if err := errors.Join(err, r.encodingErr); err != nil {
+		return fmt.Errorf("encode search response: %w", err)
+	}
+	before, after, _ := bytes.Cut(envelope, []byte(`"results":null`))
+	w.Header().Set("Content-Type", "application/json")
+	_, err = fmt.Fprintf(w, `%s"results":%s%s`, before, r.encodedResults, after)
+	return err
+}
