@@ -11,6 +11,7 @@ import (
 
 	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/hours"
+	"nearfoot/server/internal/routing"
 	"nearfoot/server/internal/search"
 )
 
@@ -94,7 +95,9 @@ func (p stubPlace) createCandidate(index int, query search.Query) search.Candida
 	}
 	candidate := search.Candidate{Place: &search.Place{Place: place, Schedule: p.schedule}, DistanceM: distanceM}
 	if !p.IsEstimate {
-		candidate.TraceRoute = func() orb.LineString { return orb.LineString{query.Start, point} }
+		candidate.TraceRoute = func() routing.Route {
+			return func() orb.LineString { return orb.LineString{query.Start, point} }
+		}
 	}
 	return candidate
 }

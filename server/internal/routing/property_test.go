@@ -101,7 +101,7 @@ func TestRouteIsAsLongAsReportedDistance(t *testing.T) {
 		var distanceM float64
 		destinations := routing.NewNetwork(contraction.ContractGraph(graph)).SnapDestinations([]orb.Point{end})
 		err := destinations.VisitWalks(t.Context(), start, math.Inf(1), func(walk routing.Walk) float64 {
-			route, distanceM = walk.TraceRoute(), walk.DistanceM
+			route, distanceM = walk.TraceRoute()(), walk.DistanceM
 			return 0
 		})
 

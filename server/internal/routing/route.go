@@ -1,36 +1,47 @@
 package routing
 
 import (
+	"math"
 	"slices"
 
 	"github.com/paulmach/orb"
 )
 
-// routeBufferLength lets most routes be traced on the stack.
-const routeBufferLength = 256
+// typicalPathPointCount sizes the slice of a route.
+const typicalPathPointCount = 6
 
-// traceRoute returns the course of the walk that tree holds from start, through lastJunction, to end.
-// lastJunction is noIndex for a walk that stays on one path.
-func (n *Network) traceRoute(tree *searchTree, start, end snap, lastJunction int32) orb.LineString {
-	// The labels lead backwards, so the route is built from end to start.
-	route := append(make(orb.LineString, 0, routeBufferLength), end.origin, end.onPath)
-	if lastJunction == noIndex {
-		route = n.appendPoints(route, end.nextPointIndex, start.nextPointIndex)
+// Route lists the points of a walk when it is called, which can be after the search and on any goroutine.
+type Route func() orb.LineString
+
+// listRoutePoints returns the course from start, through junctions, to end. junctions is empty for a
+// walk that stays on one path.
+func (n *Network) listRoutePoints(start, end snap, junctions []int32) orb.LineString {
+	route := append(make(orb.LineString, 0, typicalPathPointCount*(len(junctions)+2)), start.origin, start.onPath)
+	if len(junctions) == 0 {
+		route = n.appendPoints(route, start.nextPointIndex, end.nextPointIndex)
 	} else {
-		junction := lastJunction
-		route = n.appendPoints(route, end.nextPointIndex, n.getLegBoundary(end, junction))
-		for tree.labels[junction].lastPathIndex != noIndex {
-			if path := n.Paths[tree.labels[junction].lastPathIndex]; path.From == junction {
-				route, junction = n.appendPoints(route, path.StartIndex, path.EndIndex), path.To
-			} else {
-				route, junction = n.appendPoints(route, path.EndIndex, path.StartIndex), path.From
-			}
+		route = n.appendPoints(route, start.nextPointIndex, n.getLegBoundary(start, junctions[0]))
+		for index := 1; index < len(junctions); index++ {
+			route = n.appendShortestPath(route, junctions[index-1], junctions[index])
 		}
-		route = n.appendPoints(route, n.getLegBoundary(start, junction), start.nextPointIndex)
+		route = n.appendPoints(route, n.getLegBoundary(end, junctions[len(junctions)-1]), end.nextPointIndex)
 	}
-	route = append(route, start.onPath, start.origin)
-	route.Reverse()
-	return slices.Clone(slices.Compact(route))
+	return slices.Compact(append(route, end.onPath, end.origin))
+}
+
+// appendShortestPath appends the points of the shortest path between the adjacent junctions from and to.
+func (n *Network) appendShortestPath(route orb.LineString, from, to int32) orb.LineString {
+	shortest := edge{lengthM: math.MaxFloat32}
+	for _, candidate := range n.edgesByJunction.GetValues(from) {
+		if candidate.target == to && candidate.lengthM < shortest.lengthM {
+			shortest = candidate
+		}
+	}
+	path := n.Paths[shortest.pathIndex]
+	if path.From == from {
+		return n.appendPoints(route, path.StartIndex, path.EndIndex)
+	}
+	return n.appendPoints(route, path.EndIndex, path.StartIndex)
 }
 
 // getLegBoundary returns the startIndex or endIndex of the path of s, whichever is at junction. On a

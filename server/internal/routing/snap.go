@@ -95,12 +95,15 @@ func (n *Network) findMinCostSnap(point orb.Point, radiusM float64) (best snap, 
 	bestCostM = math.Inf(1)
 	for pointIndex := range n.snapGrid.FindNear(point, radiusM) {
 		onPath := spatial.FindNearestOnSegment(n.Points[pointIndex-1].Point(), n.Points[pointIndex].Point(), point)
-		distanceM, pathIndex := geo.Distance(point, onPath), n.pathIndexes[pointIndex]
-		costM := distanceM
+		distanceM := geo.Distance(point, onPath)
+		if distanceM > min(radiusM, bestCostM) {
+			continue
+		}
+		costM, pathIndex := distanceM, n.pathIndexes[pointIndex]
 		if n.isMinorPath.Test(uint(pathIndex)) {
 			costM += minorComponentPenaltyM
 		}
-		if distanceM <= radiusM && costM < bestCostM {
+		if costM < bestCostM {
 			bestCostM = costM
 			best = snap{
 				origin: point, onPath: onPath, distanceM: distanceM, pathIndex: pathIndex, nextPointIndex: int32(pointIndex),

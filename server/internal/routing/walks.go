@@ -17,7 +17,7 @@ type Walk struct {
 	DestinationIndex int
 	DistanceM        float64
 	// TraceRoute is valid only during the call that received the Walk.
-	TraceRoute func() orb.LineString
+	TraceRoute func() Route
 }
 
 // VisitWalks calls visit for each destination within limitM of start, nearest first. visit returns
@@ -71,8 +71,9 @@ func (d *Destinations) growTree(tree *searchTree, origin snap, limitM float64, v
 			limitM = visit(Walk{
 				DestinationIndex: int(next.destination),
 				DistanceM:        float64(next.minDistanceM),
-				TraceRoute: func() orb.LineString {
-					return d.network.traceRoute(tree, origin, d.snaps[next.destination], next.junction)
+				TraceRoute: func() Route {
+					junctions := tree.listJunctions(next.junction)
+					return func() orb.LineString { return d.network.listRoutePoints(origin, d.snaps[next.destination], junctions) }
 				},
 			})
 		}
@@ -85,7 +86,7 @@ func (d *Destinations) expandJunction(tree *searchTree, current step) {
 		return // A shorter walk superseded this queue entry.
 	}
 	for _, edge := range d.network.edgesByJunction.GetValues(current.junction) {
-		d.relaxJunction(tree, edge.target, label{distanceM + edge.lengthM, edge.pathIndex})
+		d.relaxJunction(tree, edge.target, label{distanceM + edge.lengthM, current.junction})
 	}
 	if !d.hasDestination.Test(uint(current.junction)) {
 		return

@@ -27,7 +27,7 @@ type Candidate struct {
 	*Place
 	DistanceM int
 	// TraceRoute is nil for an estimated walk. It is valid only during the call that received the Candidate.
-	TraceRoute func() orb.LineString
+	TraceRoute func() routing.Route
 }
 
 // CandidateVisitor returns the walking time in minutes above which it needs no more candidates.

@@ -13,6 +13,7 @@ import (
 
 	"nearfoot/server/internal/dataset"
 	"nearfoot/server/internal/hours"
+	"nearfoot/server/internal/routing"
 )
 
 const maxResultCount = 10
@@ -34,7 +35,7 @@ type Result struct {
 	DistanceM int
 	WalkMin   int
 	// Route is nil for an estimated walk.
-	Route orb.LineString
+	Route routing.Route
 }
 
 // Outcome is the answer to a Query.
