@@ -96,8 +96,11 @@ func commitBatch(db *gorm.DB, batch []*queuedTransaction) error {
 	return err
 }
 
-// executeBatch gives each transaction a savepoint, so that its error undoes only its own changes.
+// executeBatch gives each of several transactions a savepoint, so that its error undoes only its own changes.
 func executeBatch(db *gorm.DB, batch []*queuedTransaction) error {
+	if len(batch) == 1 {
+		return batch[0].execute(db)
+	}
 	for _, queued := range batch {
 		if err := db.Exec("SAVEPOINT queued").Error; err != nil {
 			return err

@@ -62,3 +62,15 @@ func TestFailedCommitRollsBack(t *testing.T) {
 	require.NoError(t, executeStatement(writer, "INSERT INTO items (id) VALUES (2)"))
 	assert.Equal(t, []int{2}, listItemIDs(t, writer))
 }
+
+func TestErrorUndoesOnlyItsOwnTransactionInBatch(t *testing.T) {
+	writer := newMemoryWriter(t)
+	writer.queue <- &queuedTransaction{done: make(chan struct{}), execute: func(db *gorm.DB) error {
+		db.Exec("INSERT INTO items (id) VALUES (1)")
+		return assert.AnError
+	}}
+
+	require.NoError(t, executeStatement(writer, "INSERT INTO items (id) VALUES (2)"))
+
+	assert.Equal(t, []int{2}, listItemIDs(t, writer))
+}
