@@ -25,13 +25,13 @@ var defaultStubPlaces = []stubPlace{
 // stub is the body of PUT /dev/provider.
 type stub struct {
 	// Places defaults to defaultStubPlaces.
-	Places      []stubPlace `binding:"dive"                       json:"places"`
-	FailureMode string      `binding:"omitempty,oneof=error hang" json:"failureMode"`
+	Places      []stubPlace `validate:"dive"                       json:"places"`
+	FailureMode string      `validate:"omitempty,oneof=error hang" json:"failureMode"`
 }
 
 type stubPlace struct {
-	Name         string   `binding:"required" json:"name"`
-	WalkMin      int      `binding:"min=1"    json:"walkMin"`
+	Name         string   `validate:"required" json:"name"`
+	WalkMin      int      `validate:"min=1"    json:"walkMin"`
 	IsEstimate   bool     `json:"isEstimate"`
 	Address      string   `json:"address"`
 	OpeningHours string   `json:"openingHours"`

@@ -10,6 +10,7 @@ import (
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
+	"github.com/go-playground/validator/v10"
 
 	"nearfoot/server/api"
 	"nearfoot/server/internal/application"
@@ -50,7 +51,7 @@ func NewApplication(ctx context.Context, options application.Options) (*applicat
 }
 
 type clockRequest struct {
-	Now time.Time `binding:"required" json:"now"`
+	Now time.Time `validate:"required" json:"now"`
 }
 
 // isLocalOrigin admits the browser preview on this machine or its network, and no public site.
@@ -74,6 +75,9 @@ func handleJSON[Body any](handleBody func(Body) error) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		var body Body
 		err := c.ShouldBindJSON(&body)
+		if err == nil {
+			err = validator.New().Struct(body)
+		}
 		if err == nil {
 			err = handleBody(body)
 		}

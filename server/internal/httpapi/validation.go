@@ -22,6 +22,7 @@ var ginPatternReplacer = strings.NewReplacer("{", ":", "}", "")
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	gin.DisableBindValidation() // The contract holds every rule, and the generated types have no binding tags.
 }
 
 // newValidationMiddleware checks each request against the contract.
