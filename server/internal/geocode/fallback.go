@@ -11,14 +11,16 @@ import (
 )
 
 const (
-	maxTruncationCount = 8
-	minStreetLength    = 5
+	maxTruncationCount   = 8
+	maxHouseNumberLength = 4
+	minStreetLength      = 5
 )
 
 // findMatchesWithFallback shortens text until it matches, because a pasted address often holds a
 // country, a postcode, a flat or a house number that the gazetteer lacks.
 func (i *Index) findMatchesWithFallback(text string, near *orb.Point) []match {
-	parser := queryParser{&i.vocabulary, map[string]*term{}}
+	parser := queryParser{vocabulary: &i.vocabulary, termsByWord: map[string]*term{}, allowsTypo: true}
+	exactParser := queryParser{vocabulary: &i.vocabulary, termsByWord: map[string]*term{}}
 	findMatches := func(queryWords []string) []match { return i.findMatches(parser.parseQuery(queryWords), near) }
 
 	// The street in the typed town comes before its house number in other towns.
@@ -33,18 +35,21 @@ func (i *Index) findMatchesWithFallback(text string, near *orb.Point) []match {
 			return append(streetMatches, matches...)
 		}
 		if streetMatches == nil && numberIndex >= 0 {
-			streetMatches = i.keepLeadingStreet(findMatches(removeNumbers(typed)))
+			streetMatches = i.keepLeadingStreet(i.findMatches(exactParser.parseQuery(removeNumbers(typed)), near))
 		}
 	}
 	return streetMatches
 }
 
-// findHouseNumber returns the index of the first number, or -1 when the other words are too short for a street.
+// findHouseNumber returns the index of the only number that is too short for a postcode. It returns -1
+// when there are several, as in "350 5th Avenue", or when the other words are too short for a street.
 func findHouseNumber(typed []string) int {
-	if len(strings.Join(removeNumbers(typed), "")) < minStreetLength {
+	isHouseNumber := func(word string) bool { return words.IsNumber(word) && len(word) <= maxHouseNumberLength }
+	index := slices.IndexFunc(typed, isHouseNumber)
+	if slices.ContainsFunc(typed[index+1:], isHouseNumber) || countLetters(removeNumbers(typed)) < minStreetLength {
 		return -1
 	}
-	return slices.IndexFunc(typed, words.IsNumber)
+	return index
 }
 
 func removeNumbers(typed []string) []string {
@@ -77,7 +82,7 @@ func listTruncatedQueries(text string) []string {
 
 	remaining := words.SplitText(parts[0])
 	numberIndex := slices.IndexFunc(remaining, words.IsNumber)
-	if numberIndex > 0 && len(strings.Join(remaining[:numberIndex], "")) >= minStreetLength {
+	if numberIndex > 0 && countLetters(remaining[:numberIndex]) >= minStreetLength {
 		for length := len(remaining) - 1; length >= numberIndex; length-- {
 			queries = append(queries, strings.Join(remaining[:length], " "))
 		}

@@ -40,12 +40,13 @@ func (t *term) setQuality(word wordID, quality float32) {
 type queryParser struct {
 	*vocabulary
 	termsByWord map[string]*term
+	allowsTypo  bool
 }
 
 // parseQuery returns the terms of the typed words, then those of each other tokenization of them.
 func (p queryParser) parseQuery(typed []string) [][]*term {
 	typed = typed[:min(len(typed), maxWordCount)]
-	allowsTypo := utf8.RuneCountInString(strings.Join(typed, "")) >= minTypoQueryLength
+	allowsTypo := p.allowsTypo && countLetters(typed) >= minTypoQueryLength
 
 	var termLists [][]*term
 	for _, tokenization := range p.listTokenizations(typed) {
@@ -64,6 +65,10 @@ func (p queryParser) parseQuery(typed []string) [][]*term {
 		termLists = append(termLists, terms)
 	}
 	return slices.DeleteFunc(termLists, func(terms []*term) bool { return len(terms) == 0 })
+}
+
+func countLetters(typed []string) int {
+	return utf8.RuneCountInString(strings.Join(typed, ""))
 }
 
 // isNumberSuffix detects the "b" of "13 b".

@@ -23,7 +23,7 @@ func TestFirstSuggestionInHelsinki(t *testing.T) {
 		"Bulevardi 13": {
 			"13 Bulevardi", "Bulevardi 13", "Bulevardi 13, 00120 Helsinki", "bulevardi 13 helsinki",
 			"Bulevardi, 13, Finland", "Bulevardi 13 B 27 Helsinki Finland", "Finland, Helsinki, Bulevardi, 13",
-			"Bulevarden 13", "Bulevardi 13, 00999 Helsinki",
+			"Bulevarden 13", "Bulevardi 13, 00999 Helsinki", "00120, Helsinki, Bulevardi 13, B 27",
 		},
 		"00120":     {"00120", "00120 Helsinki"},
 		"Bulevardi": {"Bulevardi 999"},
@@ -83,7 +83,8 @@ func TestNameIsFoundAsPeopleTypeIt(t *testing.T) {
 		"Hauptstraße": "hauptstrasse", "Тверская улица": "ул тверская", "Ακρόπολης": "ΑΚΡΟΠΟΛΗΣ", "東京中央駅": "中央駅",
 		"Paral·lel": "parallel", "McDonald's": "mcdonalds", "K-Market": "kmarket", "Łódź": "lodz",
 		"Römerkreis Süd": "Roemerkreis Sued", "Passeig de Gràcia": "Pg. de Gracia", "проспект Мира": "пр-т Мира",
-		"Columbia Road Northwest": "Columbia Rd NW", "Saint Paul's": "St Pauls", "Ленинский проспект 4": "Ленинский пр-т, д. 4",
+		"Columbia Road Northwest": "Columbia Rd NW", "Saint Paul's": "St Pauls",
+		"Ленинский проспект 4": "Ленинский пр-т, д. 4",
 	} {
 		index := geocode.NewIndex([]dataset.Feature{{Label: label}})
 		assert.Len(t, index.SuggestLocations(text, nil), 1, text)
@@ -134,4 +135,19 @@ func TestOtherStreetLetterOrQuadrantIsNoTypo(t *testing.T) {
 	index := geocode.NewIndex([]dataset.Feature{{Label: "800 K Street NW"}, {Label: "800 F Street SW"}})
 
 	assert.Empty(t, index.SuggestLocations("800 F St NW", nil))
+}
+
+func TestNumberOfStreetNameIsNotDropped(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{{Type: dataset.FeatureAddress, Label: "350 7th Avenue"}})
+
+	assert.Empty(t, index.SuggestLocations("350 5th Avenue", nil))
+}
+
+func TestTypedStreetWinsOverSimilarStreetInTypedTown(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{
+		{Type: dataset.FeatureStreet, Label: "Nadlerstraße", Municipality: "Heidelberg"},
+		{Type: dataset.FeatureStreet, Label: "Adlerstraße"},
+	})
+
+	assert.Equal(t, "Adlerstraße", index.SuggestLocations("Adlerstraße 999, Heidelberg", nil)[0].Label)
 }
