@@ -20,6 +20,8 @@ type Element struct {
 	NodeIDs [][]osm.NodeID
 	// IsClosed marks closed ways and multipolygons. Their Lines are open where the extract cuts them.
 	IsClosed bool
+	// HasMissingWay marks a relation with a member way that is wholly outside the extract.
+	HasMissingWay bool
 }
 
 // FormatID returns an identifier such as node/123.

@@ -162,18 +162,21 @@ func (s *scan) readWay(way *osm.Way) {
 
 func (s *scan) visitMultipolygon(relation *osm.Relation) {
 	var lines orb.MultiLineString
+	hasMissingWay := false
 	for _, wayID := range listMemberWays(relation) {
 		lines = append(lines, s.memberLines[wayID]...)
+		hasMissingWay = hasMissingWay || len(s.memberLines[wayID]) == 0
 	}
 	if len(lines) == 0 {
 		return
 	}
 	s.VisitElement(Element{
-		Type:     osm.TypeRelation,
-		Ref:      int64(relation.ID),
-		Tags:     Tags(relation.Tags),
-		Lines:    spatial.JoinLines(lines),
-		IsClosed: true,
+		Type:          osm.TypeRelation,
+		Ref:           int64(relation.ID),
+		Tags:          Tags(relation.Tags),
+		Lines:         spatial.JoinLines(lines),
+		IsClosed:      true,
+		HasMissingWay: hasMissingWay,
 	})
 }
 

@@ -30,3 +30,15 @@ func TestStreetsOfOneNameInTwoTownsStaySeparate(t *testing.T) {
 
 	assert.Len(t, extract.BuildDataset(t).Features, 2)
 }
+
+func TestDistantAddressDoesNotMoveItsPostcode(t *testing.T) {
+	extract := &testkit.Extract{}
+	for _, eastM := range []float64{9000, 0, -100} {
+		extract.AddNode(eastM, 0, "amenity=cafe|addr:postcode=00120")
+	}
+
+	features := extract.BuildDataset(t).Features
+
+	require.Len(t, features, 1)
+	assert.Equal(t, testkit.NewPoint(0, 0), features[0].Point())
+}

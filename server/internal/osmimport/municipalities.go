@@ -32,7 +32,8 @@ func isMunicipality(tags osmfile.Tags) bool {
 }
 
 func (l *municipalityList) addElement(element osmfile.Element) {
-	if slices.ContainsFunc(element.Lines, func(line orb.LineString) bool { return !spatial.IsRing(line) }) {
+	isOpen := func(line orb.LineString) bool { return !spatial.IsRing(line) }
+	if element.HasMissingWay || slices.ContainsFunc(element.Lines, isOpen) {
 		return
 	}
 	outline := simplify.DouglasPeucker(boundaryToleranceDegrees).MultiLineString(element.Lines)

@@ -41,3 +41,11 @@ func TestRegionWithOneTownNamesNoMunicipality(t *testing.T) {
 
 	assert.Empty(t, extract.BuildDataset(t).Features[0].Municipality)
 }
+
+func TestHoleOfBoundaryIsNotTakenForItsOutline(t *testing.T) {
+	extract := createCafeAndWeston()
+	extract.AddNode(1100, 0, "place=town|name=Easton")
+	extract.AddBoundary(westonTags, extract.AddSquare(0, 0, 30_000, ""), extract.AddSquare(900, 0, 500, ""))
+
+	assert.Empty(t, extract.BuildDataset(t).Features[0].Municipality)
+}
