@@ -95,9 +95,13 @@ func (p stubPlace) createCandidate(index int, query search.Query) search.Candida
 	}
 	candidate := search.Candidate{Place: &search.Place{Place: place, Schedule: p.schedule}, DistanceM: distanceM}
 	if !p.IsEstimate {
-		candidate.TraceRoute = func() routing.Route {
-			return func() orb.LineString { return orb.LineString{query.Start, point} }
-		}
+		candidate.TraceRoute = func() routing.Route { return straightRoute{query.Start, point} }
 	}
 	return candidate
+}
+
+type straightRoute orb.LineString
+
+func (r straightRoute) ListPoints() orb.LineString {
+	return orb.LineString(r)
 }

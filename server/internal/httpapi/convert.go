@@ -48,7 +48,7 @@ func convertResult(outcome *search.Outcome, result search.Result) api.PlaceResul
 		WalkSource:  api.PlaceResultWalkSourceEstimate,
 	}
 	if result.Route != nil {
-		place.WalkSource, place.RoutePolyline = api.PlaceResultWalkSourceRoute, new(encodeRoute(result.Route()))
+		place.WalkSource, place.RoutePolyline = api.PlaceResultWalkSourceRoute, new(encodeRoute(result.Route.ListPoints()))
 	}
 	if status := outcome.GetStatus(result); status != nil {
 		place.IsOpenNow, place.IsOpenOnArrival = &status.IsOpenNow, &status.IsOpenOnArrival

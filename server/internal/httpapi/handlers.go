@@ -37,11 +37,12 @@ func (h *handlers) SearchPlaces(
 	}
 	response := startSearchResponse(outcome, h.region.TimeZone)
 
-	balance, err := h.Quotas.DeductSearch(getRequestContext(ctx), quota.Deduction{
+	deduction := quota.Deduction{
 		InstallID:    request.Params.XInstallID.String(),
 		RequestID:    request.Body.ID.String(),
 		AdmitInstall: func() error { return h.installLimiter.TakeToken(ctx.(*gin.Context).ClientIP()) },
-	})
+	}
+	balance, err := h.Quotas.DeductSearch(getRequestContext(ctx), deduction)
 	if errors.Is(err, quota.ErrExhausted) {
 		return api.SearchPlaces402JSONResponse{
 			Code: api.ErrorCodeQuotaExhausted, Message: quota.ErrExhausted.Error(), Quota: new(convertQuota(balance)),
@@ -49,6 +50,10 @@ func (h *handlers) SearchPlaces(
 	}
 	if err != nil {
 		return nil, err
+	}
+	if err := response.waitForResults(); err != nil {
+		_, refundErr := h.Quotas.RefundSearch(getRequestContext(ctx), deduction.InstallID, deduction.RequestID)
+		return nil, errors.Join(err, refundErr)
 	}
 	response.envelope.Quota = convertQuota(balance)
 	return response, nil

@@ -39,14 +39,22 @@ func startSearchResponse(outcome search.Outcome, timeZone string) *searchRespons
 	return response
 }
 
-// VisitSearchPlacesResponse implements api.SearchPlacesResponseObject.
+// waitForResults must return nil before the response is written.
+func (r *searchResponse) waitForResults() error {
+	r.encoding.Wait()
+	return r.encodingErr
+}
+
+// VisitSearchPlacesResponse inserts the results as text, because a json.RawMessage would be parsed again.
 func (r *searchResponse) VisitSearchPlacesResponse(w http.ResponseWriter) error {
 	envelope, err := json.Marshal(r.envelope)
-	r.encoding.Wait()
-	if err := errors.Join(err, r.encodingErr); err != nil {
-		return fmt.Errorf("encode search response: %w", err)
+	if err != nil {
+		return err
 	}
-	before, after, _ := bytes.Cut(envelope, []byte(`"results":null`))
+	before, after, isFound := bytes.Cut(envelope, []byte(`"results":null`))
+	if !isFound {
+		return errors.New("api.SearchResponse has no results field")
+	}
 	w.Header().Set("Content-Type", "application/json")
 	_, err = fmt.Fprintf(w, `%s"results":%s%s`, before, r.encodedResults, after)
 	return err

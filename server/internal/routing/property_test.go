@@ -23,9 +23,10 @@ const toleranceM = 0.05
 // on a circle, so no segment passes through a third vertex.
 func drawGraph(t *rapid.T) contraction.Graph {
 	var graph contraction.Graph
+	radiusM := rapid.SampledFrom([]float64{200, 1000}).Draw(t, "radiusM")
 	for index, angle := range rapid.SliceOfNDistinct(rapid.IntRange(0, 59), 2, 60, rapid.ID).Draw(t, "angles") {
 		sin, cos := math.Sincos(float64(angle) * math.Pi / 30)
-		graph.Vertices = append(graph.Vertices, spatial.NewCompactPoint(testkit.NewPoint(200*cos, 200*sin)))
+		graph.Vertices = append(graph.Vertices, spatial.NewCompactPoint(testkit.NewPoint(radiusM*cos, radiusM*sin)))
 		parent := max(0, index-rapid.IntRange(1, 3).Draw(t, "parentOffset"))
 		graph.Segments = append(graph.Segments, contraction.Segment{From: int32(parent), To: int32(index)})
 	}
@@ -101,7 +102,7 @@ func TestRouteIsAsLongAsReportedDistance(t *testing.T) {
 		var distanceM float64
 		destinations := routing.NewNetwork(contraction.ContractGraph(graph)).SnapDestinations([]orb.Point{end})
 		err := destinations.VisitWalks(t.Context(), start, math.Inf(1), func(walk routing.Walk) float64 {
-			route, distanceM = walk.TraceRoute()(), walk.DistanceM
+			route, distanceM = walk.TraceRoute().ListPoints(), walk.DistanceM
 			return 0
 		})
 

@@ -10,12 +10,21 @@ import (
 // typicalPathPointCount sizes the slice of a route.
 const typicalPathPointCount = 6
 
-// Route lists the points of a walk when it is called, which can be after the search and on any goroutine.
-type Route func() orb.LineString
+// Route is the course of a walk.
+type Route interface {
+	// ListPoints can be called after the search, on any goroutine.
+	ListPoints() orb.LineString
+}
 
-// listRoutePoints returns the course from start, through junctions, to end. junctions is empty for a
-// walk that stays on one path.
-func (n *Network) listRoutePoints(start, end snap, junctions []int32) orb.LineString {
+type junctionRoute struct {
+	network    *Network
+	start, end snap
+	// junctions is empty for a walk that stays on one path.
+	junctions []int32
+}
+
+func (r junctionRoute) ListPoints() orb.LineString {
+	n, start, end, junctions := r.network, r.start, r.end, r.junctions
 	route := append(make(orb.LineString, 0, typicalPathPointCount*(len(junctions)+2)), start.origin, start.onPath)
 	if len(junctions) == 0 {
 		route = n.appendPoints(route, start.nextPointIndex, end.nextPointIndex)

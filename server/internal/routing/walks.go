@@ -72,8 +72,7 @@ func (d *Destinations) growTree(tree *searchTree, origin snap, limitM float64, v
 				DestinationIndex: int(next.destination),
 				DistanceM:        float64(next.minDistanceM),
 				TraceRoute: func() Route {
-					junctions := tree.listJunctions(next.junction)
-					return func() orb.LineString { return d.network.listRoutePoints(origin, d.snaps[next.destination], junctions) }
+					return junctionRoute{d.network, origin, d.snaps[next.destination], tree.listJunctions(next.junction)}
 				},
 			})
 		}
