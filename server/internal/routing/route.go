@@ -53,7 +53,7 @@ func (n *Network) appendShortestPath(route orb.LineString, from, to int32) orb.L
 	return n.appendPoints(route, path.EndIndex, path.StartIndex)
 }
 
-// getLegBoundary returns the startIndex or endIndex of the path of s, whichever is at junction. On a
+// getLegBoundary returns the StartIndex or EndIndex of the path of s, whichever is at junction. On a
 // path that returns to its first junction, it is the nearer one.
 func (n *Network) getLegBoundary(s snap, junction int32) int32 {
 	path := n.Paths[s.pathIndex]
