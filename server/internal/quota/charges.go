@@ -66,10 +66,7 @@ func (tx *transaction) saveDeduction(quota *Quota) error {
 	if !quota.isStored {
 		return tx.saveQuota(quota)
 	}
-	quota.UpdatedAt = tx.now
-	result := tx.db.Where("free_left + monthly_left + pack_left > 0").
-		Select("free_left", "monthly_left", "pack_left", "updated_at").
-		Updates(quota)
+	result := tx.writeQuotaRow(updateQuotaSQL+" AND free_left + monthly_left + pack_left > 0", quota)
 	if result.Error != nil {
 		return fmt.Errorf("update quota: %w", result.Error)
 	}

@@ -43,16 +43,20 @@ func (tx *transaction) loadQuota(installID string) (Quota, error) {
 }
 
 func (tx *transaction) saveQuota(quota *Quota) error {
-	quota.UpdatedAt = tx.now
 	statement := insertQuotaSQL
 	if quota.isStored {
 		statement = updateQuotaSQL
 	}
-	err := tx.db.Exec(statement,
-		quota.FreeLeft, quota.MonthlyLeft, quota.PackLeft,
-		quota.SubActive, quota.SubscribedAt, quota.PeriodStart, quota.PeriodEnd, quota.UpdatedAt, quota.InstallID).Error
-	if err != nil {
+	if err := tx.writeQuotaRow(statement, quota).Error; err != nil {
 		return fmt.Errorf("save quota: %w", err)
 	}
 	return nil
+}
+
+// writeQuotaRow sets UpdatedAt and runs statement, whose parameters are quotaColumns, then install_id.
+func (tx *transaction) writeQuotaRow(statement string, quota *Quota) *gorm.DB {
+	quota.UpdatedAt = tx.now
+	return tx.db.Exec(statement,
+		quota.FreeLeft, quota.MonthlyLeft, quota.PackLeft,
+		quota.SubActive, quota.SubscribedAt, quota.PeriodStart, quota.PeriodEnd, quota.UpdatedAt, quota.InstallID)
 }
