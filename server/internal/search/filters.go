@@ -26,7 +26,11 @@ const (
 	ExcludedUnrated
 )
 
-// checkHours applies when OpenNow or MinOpenMin is set. status is nil for unknown hours.
+func (f Filters) needsHours() bool {
+	return f.OpenNow || f.MinOpenMin != nil
+}
+
+// checkHours applies when needsHours is true. status is nil for unknown hours.
 func (f Filters) checkHours(status *hours.Status, arrival time.Time) Exclusion {
 	switch {
 	case status == nil:

@@ -105,7 +105,7 @@ func (o *Outcome) getArrival(result Result) time.Time {
 func (o *Outcome) addCandidate(candidate Candidate, filters Filters) {
 	result := Result{Place: candidate.Place, DistanceM: candidate.DistanceM, WalkMin: getWalkMin(candidate.DistanceM)}
 	exclusion := filters.checkRating(result.Rating)
-	if filters.OpenNow || filters.MinOpenMin != nil {
+	if filters.needsHours() {
 		exclusion = cmp.Or(filters.checkHours(o.GetStatus(result), o.getArrival(result)), exclusion)
 	}
 	if exclusion != notExcluded {
