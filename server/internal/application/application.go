@@ -89,7 +89,8 @@ func New(ctx context.Context, options Options) (*Application, error) {
 
 // Serve answers requests on address until ctx is done, and then waits for those in progress.
 func (a *Application) Serve(ctx context.Context, address string) error {
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	listenConfig := net.ListenConfig{KeepAlive: -1} // idleTimeout already closes a dead connection.
+	listener, err := listenConfig.Listen(ctx, "tcp", address)
 	if err != nil {
 		return fmt.Errorf("HTTP_ADDRESS: %w", err)
 	}

@@ -4,8 +4,9 @@ import (
 	"bytes"
 	"encoding/json"
 	"errors"
-	"fmt"
 	"net/http"
+	"slices"
+	"strconv"
 	"sync"
 
 	"nearfoot/server/api"
@@ -55,7 +56,9 @@ func (r *searchResponse) VisitSearchPlacesResponse(w http.ResponseWriter) error 
 	if !isFound {
 		return errors.New("api.SearchResponse has no results field")
 	}
+	body := slices.Concat(before, []byte(`"results":`), r.encodedResults, after)
 	w.Header().Set("Content-Type", "application/json")
-	_, err = fmt.Fprintf(w, `%s"results":%s%s`, before, r.encodedResults, after)
+	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
+	_, err = w.Write(body)
 	return err
 }

@@ -79,19 +79,19 @@ func (w *batchWriter) commitBatchAndUnlock() {
 // commitBatch takes SQLite's write lock before it reads. It avoids sql.Tx, which starts a goroutine for
 // itself and another for each query.
 func commitBatch(db *gorm.DB, batch []*queuedTransaction) error {
-	if err := db.Exec("BEGIN IMMEDIATE").Error; err != nil {
+	if _, err := executeSQL(db, "BEGIN IMMEDIATE"); err != nil {
 		return err
 	}
 	isCommitted := false
 	defer func() {
 		if !isCommitted {
-			db.Exec("ROLLBACK") // This fails only when SQLite has already rolled back.
+			_, _ = executeSQL(db, "ROLLBACK") // This fails only when SQLite has already rolled back.
 		}
 	}()
 	if err := executeBatch(db, batch); err != nil {
 		return err
 	}
-	err := db.Exec("COMMIT").Error
+	_, err := executeSQL(db, "COMMIT")
 	isCommitted = err == nil
 	return err
 }
@@ -102,14 +102,14 @@ func executeBatch(db *gorm.DB, batch []*queuedTransaction) error {
 		return batch[0].execute(db)
 	}
 	for _, queued := range batch {
-		if err := db.Exec("SAVEPOINT queued").Error; err != nil {
+		if _, err := executeSQL(db, "SAVEPOINT queued"); err != nil {
 			return err
 		}
 		statement := "RELEASE queued"
 		if queued.err = queued.execute(db); queued.err != nil {
 			statement = "ROLLBACK TO queued; RELEASE queued"
 		}
-		if err := db.Exec(statement).Error; err != nil {
+		if _, err := executeSQL(db, statement); err != nil {
 			return err
 		}
 	}

@@ -66,19 +66,18 @@ func (tx *transaction) saveDeduction(quota *Quota) error {
 	if !quota.isStored {
 		return tx.saveQuota(quota)
 	}
-	result := tx.writeQuotaRow(updateQuotaSQL+" AND free_left + monthly_left + pack_left > 0", quota)
-	if result.Error != nil {
-		return fmt.Errorf("update quota: %w", result.Error)
+	rowCount, err := tx.writeQuotaRow(updateQuotaSQL+" AND free_left + monthly_left + pack_left > 0", quota)
+	if err != nil {
+		return fmt.Errorf("update quota: %w", err)
 	}
-	if result.RowsAffected == 0 {
+	if rowCount == 0 {
 		return ErrExhausted
 	}
 	return nil
 }
 
 func (tx *transaction) insertCharge(record charge) error {
-	err := tx.db.Exec("INSERT INTO charges (request_id, install_id, source, period_start) VALUES (?, ?, ?, ?)",
-		record.RequestID, record.InstallID, record.Source, record.PeriodStart).Error
+	_, err := executeSQL(tx.db, insertChargeSQL, record.RequestID, record.InstallID, record.Source, record.PeriodStart)
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return ErrDuplicateRequest
 	}

@@ -9,15 +9,6 @@ import (
 	"gorm.io/gorm"
 )
 
-// The statements of a deduction are written out, because GORM takes longer to build them than SQLite
-// takes to run them.
-const (
-	quotaColumns   = "free_left, monthly_left, pack_left, sub_active, subscribed_at, period_start, period_end, updated_at"
-	selectQuotaSQL = "SELECT " + quotaColumns + " FROM quotas WHERE install_id = ?"
-	insertQuotaSQL = "INSERT INTO quotas (" + quotaColumns + ", install_id) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)"
-	updateQuotaSQL = "UPDATE quotas SET (" + quotaColumns + ") = (?, ?, ?, ?, ?, ?, ?, ?) WHERE install_id = ?"
-)
-
 // transaction is one database transaction with one reading of the clock.
 type transaction struct {
 	db  *gorm.DB
@@ -28,7 +19,7 @@ type transaction struct {
 
 func (tx *transaction) loadQuota(installID string) (Quota, error) {
 	quota := Quota{InstallID: installID, FreeLeft: freeSearchCount, UpdatedAt: tx.now}
-	err := tx.db.Raw(selectQuotaSQL, installID).Row().Scan(
+	err := queryRow(tx.db, selectQuotaSQL, installID).Scan(
 		&quota.FreeLeft, &quota.MonthlyLeft, &quota.PackLeft,
 		&quota.SubActive, &quota.SubscribedAt, &quota.PeriodStart, &quota.PeriodEnd, &quota.UpdatedAt)
 	if err != nil && !errors.Is(err, sql.ErrNoRows) {
@@ -47,16 +38,16 @@ func (tx *transaction) saveQuota(quota *Quota) error {
 	if quota.isStored {
 		statement = updateQuotaSQL
 	}
-	if err := tx.writeQuotaRow(statement, quota).Error; err != nil {
+	if _, err := tx.writeQuotaRow(statement, quota); err != nil {
 		return fmt.Errorf("save quota: %w", err)
 	}
 	return nil
 }
 
 // writeQuotaRow sets UpdatedAt and runs statement, whose parameters are quotaColumns, then install_id.
-func (tx *transaction) writeQuotaRow(statement string, quota *Quota) *gorm.DB {
+func (tx *transaction) writeQuotaRow(statement string, quota *Quota) (rowCount int64, err error) {
 	quota.UpdatedAt = tx.now
-	return tx.db.Exec(statement,
+	return executeSQL(tx.db, statement,
 		quota.FreeLeft, quota.MonthlyLeft, quota.PackLeft,
 		quota.SubActive, quota.SubscribedAt, quota.PeriodStart, quota.PeriodEnd, quota.UpdatedAt, quota.InstallID)
 }
