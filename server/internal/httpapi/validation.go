@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -22,7 +23,13 @@ var ginPatternReplacer = strings.NewReplacer("{", ":", "}", "")
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateDateTime))
 	gin.DisableBindValidation() // The contract holds every rule, and the generated types have no binding tags.
+}
+
+// validateDateTime accepts exactly the values that a handler can bind, which excludes leap seconds.
+func validateDateTime(value string) error {
+	return new(time.Time).UnmarshalText([]byte(value))
 }
 
 // newValidationMiddleware checks each request against the contract.

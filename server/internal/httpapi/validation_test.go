@@ -1,12 +1,14 @@
 package httpapi_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"net/http/httptest"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"nearfoot/server/api"
 	"nearfoot/server/internal/testkit"
@@ -31,6 +33,15 @@ func TestInvalidBodyFieldIsNamedWithItsValue(t *testing.T) {
 		editRequest(&request)
 		assertInvalidRequest(t, client.SendSearch(request), expected)
 	}
+}
+
+func TestLeapSecondIsRejectedWithItsField(t *testing.T) {
+	body, err := json.Marshal(testkit.NewSearchRequest())
+	require.NoError(t, err)
+
+	response := newClient(t).SendSearch(strings.Replace(string(body), "T00:00:00Z", "T23:59:60Z", 1))
+
+	assertInvalidRequest(t, response, `createdAt is "0001-01-01T23:59:60Z"`)
 }
 
 func TestMalformedBodyIsRejected(t *testing.T) {
