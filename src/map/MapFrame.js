@@ -9,7 +9,7 @@ import { colors } from '../ui/theme';
 /** Measures a map, shows its loading and error states, and credits its data. */
 export default function MapFrame({ renderCanvas, style, children }) {
   const { region } = useServices();
-  const { status, tileSource, loadTiles } = useTileStore();
+  const { status, tileSource, isStorageFull, loadTiles } = useTileStore();
   const [size, setSize] = useState(null);
   const isFocused = useIsFocused();
 
@@ -28,7 +28,9 @@ export default function MapFrame({ renderCanvas, style, children }) {
       )}
       {status === 'failed' && (
         <>
-          <Text variant="caption">{"Can't load the map"}</Text>
+          <Text variant="caption" isCentered>
+            {isStorageFull ? 'Free up some storage to see the map' : "Can't load the map"}
+          </Text>
           <TextButton label="Try again" onPress={loadTiles} />
         </>
       )}

@@ -5,16 +5,25 @@ import { Unzip } from 'fflate';
 const CHUNK_BYTES = 16 * 1024;
 // The file system calls are synchronous, so the unpacking pauses this often to let the UI run.
 const TIME_SLICE_MS = 8;
+// Small files take whole disk blocks, and the app's records need room too.
+const STORAGE_PER_ARCHIVE_BYTE = 2;
 
-/** Yields each `{name, parts}` of a zip file while it holds only one chunk in memory. */
+function concatBytes(head, tail) {
+  const bytes = new Uint8Array(head.length + tail.length);
+  bytes.set(head);
+  bytes.set(tail, head.length);
+  return bytes;
+}
+
+/** Yields each `{name, bytes}` of a zip file while it holds only one chunk in memory. */
 function* readArchive(archiveFile) {
   const completeEntries = [];
   const unzip = new Unzip((entry) => {
-    const parts = [];
+    let bytes = new Uint8Array();
     entry.ondata = (error, part, isFinal) => {
       if (error) throw error;
-      parts.push(part);
-      if (isFinal) completeEntries.push({ name: entry.name, parts });
+      bytes = concatBytes(bytes, part);
+      if (isFinal) completeEntries.push({ name: entry.name, bytes });
     };
     entry.start();
   });
@@ -32,14 +41,22 @@ function* readArchive(archiveFile) {
 
 async function unpackArchive(archiveFile, directory) {
   let sliceStart = Date.now();
-  for (const { name, parts } of readArchive(archiveFile)) {
+  for (const { name, bytes } of readArchive(archiveFile)) {
     const file = new File(directory, name);
     file.create({ intermediates: true, overwrite: true });
-    parts.forEach((part) => file.write(part.slice(), { append: true }));
+    file.write(bytes); // On iOS, a failed append raises an exception that JavaScript cannot catch.
     if (Date.now() - sliceStart >= TIME_SLICE_MS) {
       await new Promise((resolve) => setTimeout(resolve));
       sliceStart = Date.now();
     }
+  }
+}
+
+function checkStorage(archiveFile) {
+  const requiredBytes = archiveFile.size * STORAGE_PER_ARCHIVE_BYTE;
+  if ((Paths.availableDiskSpace ?? Infinity) < requiredBytes) {
+    const error = new Error(`availableDiskSpace is below requiredBytes=${requiredBytes}`);
+    throw Object.assign(error, { isStorageFull: true });
   }
 }
 
@@ -53,8 +70,15 @@ export async function installTiles(tileVersion) {
   if (!completionMarker.exists) {
     if (allVersions.exists) allVersions.delete();
     const asset = await Asset.fromModule(require('../../assets/region/tiles.zip')).downloadAsync();
-    await unpackArchive(new File(asset.localUri), directory);
-    completionMarker.create();
+    const archiveFile = new File(asset.localUri);
+    checkStorage(archiveFile);
+    try {
+      await unpackArchive(archiveFile, directory);
+      completionMarker.create();
+    } catch (error) {
+      if (allVersions.exists) allVersions.delete();
+      throw error;
+    }
   }
   return directory.uri.replace(/\/?$/, '/{z}/{x}/{y}.png');
 }

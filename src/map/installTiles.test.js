@@ -68,3 +68,17 @@ test('an interrupted unpacking is repeated', async () => {
 
   expect(getTileFile('v1', '15/1/2.png').size).toBe(40_000);
 });
+
+test('a failed unpacking releases its storage', async () => {
+  bundleArchive(ARCHIVE.slice(0, 20_000));
+
+  await expect(installTiles('v1')).rejects.toThrow();
+
+  expect(getTileFile('v1', '15/1/1.png').exists).toBe(false);
+});
+
+test('unpacking does not start when it would fill the storage', async () => {
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(ARCHIVE.length);
+
+  await expect(installTiles('v1')).rejects.toMatchObject({ isStorageFull: true });
+});

@@ -5,14 +5,15 @@ export function createTileStore({ installTiles, region }) {
   return createStore((set, get) => ({
     status: 'idle',
     tileSource: null,
+    isStorageFull: false,
 
     async loadTiles() {
       if (get().status === 'loading' || get().status === 'ready') return;
       set({ status: 'loading' });
       try {
         set({ tileSource: await installTiles(region.tileVersion), status: 'ready' });
-      } catch {
-        set({ status: 'failed' });
+      } catch (error) {
+        set({ status: 'failed', isStorageFull: Boolean(error.isStorageFull) });
       }
     },
   }));
