@@ -4,7 +4,7 @@ import {
   listRecordKeys,
   readRecord,
   reportSaveFailure,
-  saveRecord,
+  writeRecord,
 } from '../storage/records';
 import { historyEntrySchema } from './historyEntry';
 
@@ -33,8 +33,9 @@ export async function createHistoryStore() {
       const entries = [entry, ...get().entries];
       const droppedEntries = entries.splice(MAX_ENTRY_COUNT);
       set({ entries });
-      await saveRecord(getRecordKey(entry), entry);
-      await deleteRecords(droppedEntries.map(getRecordKey)).catch(reportSaveFailure);
+      await writeRecord(getRecordKey(entry), entry)
+        .then(() => deleteRecords(droppedEntries.map(getRecordKey)))
+        .catch(reportSaveFailure);
     },
 
     async deleteEntry(entry) {

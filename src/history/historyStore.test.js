@@ -16,6 +16,16 @@ test('the 51st entry drops the oldest', async () => {
   expect((await launchStore()).entries).toEqual(added.slice(0, 50));
 });
 
+test('an entry that fails to save drops no stored entry', async () => {
+  const { addEntry } = await launchStore();
+  for (let index = 0; index < 50; index += 1) await addEntry(createEntry());
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+  await addEntry(createEntry());
+
+  expect((await launchStore()).entries).toHaveLength(50);
+});
+
 test.each([
   '{"version":1,"da',
   '{"version":1,"data":{"results":7}}',
