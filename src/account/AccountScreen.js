@@ -18,19 +18,17 @@ import PendingNotice from './components/PendingNotice';
 import SubscriptionSection from './components/SubscriptionSection';
 
 function BalanceStatus() {
-  const { quota, hasRefreshFailed, refreshQuota } = useQuotaStore();
+  const { quota, refreshFailure, refreshQuota } = useQuotaStore();
   const isOffline = useIsOffline();
   const detail = quota ? 'This is your last known balance.' : 'Your balance is unknown.';
 
   if (isOffline) return <OfflineNotice message={`You're offline. ${detail}`} />;
-  if (hasRefreshFailed) {
-    return (
-      <Notice
-        message={`Can't reach Nearfoot. ${detail}`}
-        actionLabel="Retry"
-        onAction={refreshQuota}
-      />
-    );
+  if (refreshFailure) {
+    const cause =
+      refreshFailure.code === 'rate_limited'
+        ? 'Too many requests from your network.'
+        : "Can't reach Nearfoot.";
+    return <Notice message={`${cause} ${detail}`} actionLabel="Retry" onAction={refreshQuota} />;
   }
   return quota ? null : <SkeletonRows label="Loading your balance" />;
 }

@@ -1,7 +1,8 @@
 import { useNetInfo } from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
-import { createQuota, createSubscribedQuota } from '../../test/fixtures';
-import { getButton, openTab, pressButton, renderApp } from '../../test/renderApp';
+import { deferNextCall } from '../../test/fakeServices';
+import { createHttpError, createQuota, createSubscribedQuota } from '../../test/fixtures';
+import { advanceTime, getButton, openTab, pressButton, renderApp } from '../../test/renderApp';
 import { writeRecord } from '../storage/records';
 
 async function openAccount(quota) {
@@ -27,6 +28,28 @@ test('the last known balance shows offline', async () => {
   await openTab('Account');
 
   expect(screen.getByLabelText('Monthly: 18 left. Renews 9 Feb')).toBeOnTheScreen();
+});
+
+test('a rate limit is explained', async () => {
+  const error = createHttpError(429, { code: 'rate_limited' });
+  await renderApp(({ api }) => api.getQuota.mockRejectedValue(error));
+
+  await openTab('Account');
+
+  expect(screen.getByText(/Too many requests from your network/)).toBeOnTheScreen();
+});
+
+test('an earlier read that fails late leaves a fresh balance without a notice', async () => {
+  let resolveFirstRead;
+  await renderApp(({ api }) => {
+    resolveFirstRead = deferNextCall(api.getQuota);
+  });
+  await openTab('Account');
+
+  resolveFirstRead(Promise.reject(new Error('timeout')));
+  await advanceTime();
+
+  expect(screen.queryByText(/Can't reach Nearfoot/)).toBeNull();
 });
 
 test('a restore that finds nothing says so', async () => {

@@ -1,5 +1,4 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../api/useIsOffline';
 import { usePurchaseStore, useQuotaStore } from '../appContext';
@@ -65,8 +64,7 @@ function PaywallActions({ kind }) {
 }
 
 function Paywall({ onClose }) {
-  // The offer stays as it opened, so it does not change during the closing animation.
-  const [quota] = useState(useQuotaStore().quota);
+  const { quota } = useQuotaStore();
   const kind = canBuyPack(quota) ? 'pack20' : 'subscription';
   const isOffline = useIsOffline();
   const illustrationSize = Math.round(useWindowDimensions().height * ILLUSTRATION_HEIGHT_SHARE);

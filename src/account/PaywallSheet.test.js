@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { createHttpError, createQuota, createSubscribedQuota } from '../../test/fixtures';
-import { getButton, pressButton, renderAppAtStation, runSearch } from '../../test/renderApp';
+import {
+  getButton,
+  pressButton,
+  renderAppAtStation,
+  returnToForeground,
+  runSearch,
+} from '../../test/renderApp';
 import { unavailableBilling } from './billing';
 
 async function openPaywall(configureServices) {
-  await renderAppAtStation((services) => {
+  const fakeServices = await renderAppAtStation((services) => {
     services.api.getQuota.mockResolvedValue(createQuota({ freeLeft: 0 }));
     configureServices?.(services);
   });
   await runSearch();
+  return fakeServices;
 }
 
 test("the subscription leads, at the store's price", async () => {
@@ -64,4 +71,24 @@ test('restoring a lapsed subscription says that it has no searches', async () =>
   await pressButton('Restore purchases');
 
   expect(screen.getByText(/they have no searches left/)).toBeOnTheScreen();
+});
+
+test('restoring a subscription that has run out offers the pack', async () => {
+  await openPaywall(({ api, billing }) => {
+    billing.restore.mockResolvedValue([{ kind: 'subscription', storeTransactionId: 'active' }]);
+    api.creditPurchase.mockResolvedValue(createSubscribedQuota(0));
+  });
+
+  await pressButton('Restore purchases');
+
+  expect(getButton('Buy 20-search pack')).toBeEnabled();
+});
+
+test('a renewal closes the Paywall', async () => {
+  const { api } = await openPaywall();
+  api.getQuota.mockResolvedValue(createSubscribedQuota(30));
+
+  await returnToForeground();
+
+  expect(screen.queryByText('Keep exploring on foot')).toBeNull();
 });

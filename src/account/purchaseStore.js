@@ -111,5 +111,11 @@ export async function createPurchaseStore({ api, billing }, { quotaStore }) {
       });
     },
   }));
+  // A renewal or a refund also ends the need to buy.
+  quotaStore.subscribe(({ quota }, previous) => {
+    if (previous.quota && countSearchesLeft(quota) > countSearchesLeft(previous.quota)) {
+      store.getState().closePaywall();
+    }
+  });
   return store;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
+import { getErrorCode } from '../api/httpClient';
 import { readRecord, saveRecord } from '../storage/records';
 import { countSearchesLeft, quotaSchema } from './quota';
 
@@ -47,24 +48,29 @@ export async function createQuotaStore({ api }) {
   const store = createStore((set, get) => ({
     /** The last known balance, or null. */
     quota: storedQuota,
-    hasRefreshFailed: false,
+    /** @type {{code?: string} | null} */
+    refreshFailure: null,
 
     setQuota(quota) {
       changeCount += 1;
-      set({ quota, hasRefreshFailed: false });
+      set({ quota, refreshFailure: null });
       saveRecord(QUOTA_KEY, quota);
     },
 
     async refreshQuota() {
-      set({ hasRefreshFailed: false });
+      set({ refreshFailure: null });
+      // A search, purchase or other read that finishes meanwhile has the newer balance.
+      let changeCountBefore = changeCount;
       try {
         await refundLostSearches();
-        const changeCountBefore = changeCount;
+        changeCountBefore = changeCount;
         const quota = await api.getQuota();
-        // A search or purchase that finished meanwhile has the newer balance.
-        if (changeCount === changeCountBefore) get().setQuota(quota);
-      } catch {
-        set({ hasRefreshFailed: true });
+        // The balance can lack an unconfirmed search that a refund will return.
+        const isUsable = unconfirmedIds.size === 0 || get().quota === null;
+        if (changeCount === changeCountBefore && isUsable) get().setQuota(quota);
+      } catch (error) {
+        if (changeCount === changeCountBefore)
+          set({ refreshFailure: { code: getErrorCode(error) } });
       }
     },
 
@@ -72,7 +78,7 @@ export async function createQuotaStore({ api }) {
     async hasSearchesLeft() {
       const isExhausted = () => get().quota !== null && countSearchesLeft(get().quota) === 0;
       if (isExhausted()) await get().refreshQuota();
-      return get().hasRefreshFailed || !isExhausted();
+      return get().refreshFailure !== null || !isExhausted();
     },
 
     /** Runs sendSearch, which resolves to an object with `quota`, so that a failure costs nothing. */
