@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import AccuracyNotice from '../startPoint/components/AccuracyNotice';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import Footer from '../ui/Footer';
@@ -11,18 +12,18 @@ import ResultsHeader from './components/ResultsHeader';
 import SearchAgainFooter from './components/SearchAgainFooter';
 import SearchTimeNotice from './components/SearchTimeNotice';
 import SortSwitch from './components/SortSwitch';
-import { isOutdated } from './openStatus';
+import { getSearchTime } from './openStatus';
 import PlaceDetailSheet from './PlaceDetailSheet';
 import { sortPlaces } from './sortPlaces';
 
-function Results({ entry, isFromHistory, navigation }) {
-  const { request, results, fetchedAt, timeZone, excludedCounts } = entry;
+function Results({ entry, isFromHistory, accuracyM, navigation }) {
+  const { request, results, excludedCounts } = entry;
   const [sortOrder, setSortOrder] = useState('walkTime');
   const [selection, setSelection] = useState({ placeId: null, isOpen: false });
   const now = useNow();
 
-  const isPast = isFromHistory || isOutdated(entry, now);
-  const searchTime = { fetchedAt, timeZone, isPast };
+  const searchTime = getSearchTime(entry, { now, isFromHistory });
+  const { isPast } = searchTime;
   const startPoint = { source: request.startSource, lat: request.startLat, lon: request.startLon };
   const pins = sortPlaces(results, sortOrder).map((place, index) => ({
     id: place.placeId,
@@ -55,6 +56,7 @@ function Results({ entry, isFromHistory, navigation }) {
           header={
             <>
               {timeNotice}
+              <AccuracyNotice accuracyM={accuracyM} />
               <SortSwitch value={sortOrder} onChange={setSortOrder} />
             </>
           }

@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createPlace, createQuota, SEARCH_TIME, STATION } from '../../test/fixtures';
+import { createFix, createPlace, createQuota, SEARCH_TIME, STATION } from '../../test/fixtures';
 import {
   advanceTime,
   chooseOption,
   getButton,
   pressButton,
+  renderApp,
   renderAppAtStation,
   runSearch,
 } from '../../test/renderApp';
+import { writeRecord } from '../storage/records';
 
 async function showResults(places, excludedCounts = null) {
   const results = places.map((place, index) => createPlace({ ...place, placeId: `node/${index}` }));
@@ -56,6 +58,34 @@ test('an estimated walk says "about"', async () => {
   await showResults([{ walkSource: 'estimate' }]);
 
   expect(screen.getByText('about 5 min')).toBeOnTheScreen();
+});
+
+test('the arrival time advances while the results stay on screen', async () => {
+  await showResults([{ walkMin: 10 }]);
+
+  await advanceTime(14 * 60_000);
+
+  expect(screen.getByText(/Arrive 17:56/)).toBeOnTheScreen();
+});
+
+test('a place that is no longer reachable in time gets a warning', async () => {
+  await showResults([{ walkMin: 10, closesAt: '2027-01-13T17:50:00+02:00' }]);
+
+  await advanceTime(8 * 60_000);
+
+  expect(screen.getByText('Closes before you arrive')).toBeOnTheScreen();
+});
+
+test('a coarse fix that the search itself took shows its warning', async () => {
+  await writeRecord('startPoint', { source: 'gps' });
+  const { location } = await renderApp();
+  await advanceTime(3 * 60_000);
+  location.getFix.mockResolvedValue({ fix: createFix({ accuracyM: 3000 }) });
+
+  await runSearch();
+
+  expect(getButton(/^1\. Aalto/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your location may be off by 3/)).toBeOnTheScreen();
 });
 
 test('results that stay on screen for over 15 minutes read as past', async () => {

@@ -7,21 +7,34 @@ import {
   MS_PER_MINUTE,
 } from '../ui/time';
 
-/** @typedef {{fetchedAt: string, timeZone: string, isPast: boolean}} SearchTime */
+/**
+ * delayMin is the time from the search to the start of the walk.
+ * @typedef {{fetchedAt: string, timeZone: string, isPast: boolean, delayMin?: number}} SearchTime
+ */
 
 const SHORT_STAY_MIN = 60;
 const MAX_FRESH_AGE_MS = 15 * MS_PER_MINUTE;
 
-/** True once a search is 15 minutes old on the phone's clock, or one of its places has closed. */
-export function isOutdated({ request, results, fetchedAt }, now) {
-  const ageMs = now - Date.parse(request.createdAt);
+function isOutdated({ results, fetchedAt }, ageMs) {
   const hasClosed = ({ closesAt }) =>
     closesAt !== null && Date.parse(closesAt) <= Date.parse(fetchedAt) + ageMs;
   return ageMs > MAX_FRESH_AGE_MS || results.some(hasClosed);
 }
 
-export function getArrivalTime(place, { fetchedAt }) {
-  return Date.parse(fetchedAt) + place.walkMin * MS_PER_MINUTE;
+/**
+ * A walk starts now, unless the search is past: from History, over 15 minutes old on the phone's clock,
+ * or with a place that has closed since.
+ * @returns {SearchTime}
+ */
+export function getSearchTime(entry, { now, isFromHistory }) {
+  const ageMs = Math.max(0, now - Date.parse(entry.request.createdAt));
+  const isPast = isFromHistory || isOutdated(entry, ageMs);
+  const delayMin = isPast ? 0 : Math.floor(ageMs / MS_PER_MINUTE);
+  return { fetchedAt: entry.fetchedAt, timeZone: entry.timeZone, isPast, delayMin };
+}
+
+export function getArrivalTime(place, { fetchedAt, delayMin = 0 }) {
+  return Date.parse(fetchedAt) + (delayMin + place.walkMin) * MS_PER_MINUTE;
 }
 
 function getStayMinutes(place, searchTime) {
@@ -29,6 +42,9 @@ function getStayMinutes(place, searchTime) {
     (Date.parse(place.closesAt) - getArrivalTime(place, searchTime)) / MS_PER_MINUTE,
   );
 }
+
+const hasTimeToStay = (place, searchTime) =>
+  place.isOpenOnArrival && getStayMinutes(place, searchTime) > 0;
 
 function getStayTone(place, searchTime) {
   return getStayMinutes(place, searchTime) < SHORT_STAY_MIN ? 'warning' : 'success';
@@ -51,7 +67,7 @@ function listOpenBadges(place, searchTime) {
     text: isPast ? 'Closed before arrival' : 'Closes before you arrive',
     tone: 'danger',
   };
-  return place.isOpenOnArrival ? [status] : [status, warning];
+  return hasTimeToStay(place, searchTime) ? [status] : [status, warning];
 }
 
 function listClosedBadges(place, searchTime) {
@@ -61,7 +77,7 @@ function listClosedBadges(place, searchTime) {
   const isOtherDay = getLocalDate(place.opensAt, timeZone) !== getLocalDate(fetchedAt, timeZone);
   const opening = formatMoment(place.opensAt, timeZone, isOtherDay);
   const text = isPast ? `Was closed until ${opening}` : `Closed · opens ${opening}`;
-  if (!place.isOpenOnArrival) return [{ text, tone: 'danger' }];
+  if (!hasTimeToStay(place, searchTime)) return [{ text, tone: 'danger' }];
   return [
     { text, tone: 'neutral' },
     {
@@ -86,7 +102,7 @@ export function listStatusBadges(place, searchTime) {
 
 /** Returns the time between arrival and closing in words, or null when there is none. */
 export function describeStay(place, searchTime) {
-  if (!place.isOpenOnArrival || !place.closesAt) return null;
+  if (!place.closesAt || !hasTimeToStay(place, searchTime)) return null;
   const duration = formatDuration(getStayMinutes(place, searchTime));
   return searchTime.isPast ? `You had ${duration} there` : `${duration} to spend there`;
 }

@@ -34,11 +34,11 @@ export async function createSearchStore({ api }, { historyStore, quotaStore, sta
       const response = await api.searchPlaces(request);
       const entry = createHistoryEntry(request, response);
       await historyStore.getState().addEntry(entry);
-      return { entry, quota: response.quota };
+      return { entry, accuracyM: startPoint.accuracyM, quota: response.quota };
     });
   }
 
-  return createStore((set, get) => ({
+  const store = createStore((set, get) => ({
     filters: storedFilters ?? DEFAULT_FILTERS,
     coverage: null,
     isSearching: false,
@@ -56,7 +56,7 @@ export async function createSearchStore({ api }, { historyStore, quotaStore, sta
       set({ coverage: await api.getRegion().catch(() => get().coverage) });
     },
 
-    /** @returns {Promise<{entry?: object, isExhausted?: boolean}>} Empty when the search did not succeed. */
+    /** @returns {Promise<{entry?: object, accuracyM?: number, isExhausted?: boolean}>} Empty after a failure. */
     async runSearch() {
       if (get().isSearching) return {};
       set({ isSearching: true, failure: null });
@@ -74,4 +74,8 @@ export async function createSearchStore({ api }, { historyStore, quotaStore, sta
       }
     },
   }));
+  startPointStore.subscribe(({ startPoint }, previous) => {
+    if (startPoint !== previous.startPoint) store.setState({ failure: null });
+  });
+  return store;
 }

@@ -1,5 +1,5 @@
 import { createFakeServices, deferNextCall } from '../../test/fakeServices';
-import { createHttpError, createQuota } from '../../test/fixtures';
+import { createHttpError, createQuota, STATION } from '../../test/fixtures';
 import { createStores } from '../createStores';
 import { writeRecord } from '../storage/records';
 
@@ -127,4 +127,29 @@ test('a 402 response asks for the Paywall with its balance', async () => {
 
   expect(await runSearch()).toEqual({ isExhausted: true });
   expect(getFreeLeft()).toBe(0);
+});
+
+test('a balance that was read during a lost search is not shown', async () => {
+  await writeRecord('quota', createQuota({ freeLeft: 1 }));
+  const { api, runSearch, refreshQuota, getFreeLeft } = await launchStores();
+  api.getQuota.mockResolvedValue(createQuota({ freeLeft: 0 }));
+  api.searchPlaces.mockImplementation(async () => {
+    await refreshQuota();
+    throw new Error('timeout');
+  });
+
+  await runSearch();
+
+  expect(getFreeLeft()).toBe(1);
+});
+
+test('a new start point clears the failure of the last search', async () => {
+  const services = createFakeServices();
+  services.api.searchPlaces.mockRejectedValue(createHttpError(422, { code: 'outside_region' }));
+  const { searchStore, startPointStore } = await createStores(services);
+  await searchStore.getState().runSearch();
+
+  startPointStore.getState().choosePoint({ ...STATION, source: 'typed' });
+
+  expect(searchStore.getState().failure).toBeNull();
 });

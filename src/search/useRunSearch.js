@@ -9,10 +9,10 @@ export function useRunSearch() {
   const { resumeLocation } = useStartPointStore();
 
   return async () => {
-    const { entry, isExhausted } = await runSearch();
+    const { entry, accuracyM, isExhausted } = await runSearch();
     if (entry) {
       navigation.navigate('Search'); // Back leads to the filters even if the user changed tabs meanwhile.
-      navigation.navigate('Results', { entry, isFromHistory: false });
+      navigation.navigate('Results', { entry, accuracyM, isFromHistory: false });
     }
     if (isExhausted) {
       resumeLocation(); // Search is then ready after the purchase.

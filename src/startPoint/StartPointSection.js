@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useStartPointStore } from '../appContext';
-import { formatDistance } from '../ui/format';
-import Notice from '../ui/Notice';
+import AccuracyNotice from './components/AccuracyNotice';
 import LocationNotice from './components/LocationNotice';
 import StartPointCard from './StartPointCard';
 import StartPointSheet from './StartPointSheet';
-
-const MAX_ACCURATE_FIX_M = 200;
 
 /** The start point card of the Search screen, with its warnings and its sheet. */
 export default function StartPointSection() {
@@ -28,13 +25,11 @@ export default function StartPointSection() {
   return (
     <>
       <StartPointCard onPress={() => setIsSheetOpen(true)} />
-      {startPoint?.accuracyM > MAX_ACCURATE_FIX_M && (
-        <Notice
-          message={`Your location may be off by ${formatDistance(startPoint.accuracyM)}, so walking times may be too.`}
-          actionLabel="Adjust"
-          onAction={openMapPicker}
-        />
-      )}
+      <AccuracyNotice
+        accuracyM={startPoint?.accuracyM}
+        actionLabel="Adjust"
+        onAction={openMapPicker}
+      />
       {isSheetOpen ? (
         <StartPointSheet onPickOnMap={openMapPicker} onClose={closeSheet} />
       ) : (
