@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { deferNextCall } from '../../test/fakeServices';
 import { createFix, REGION, STATION } from '../../test/fixtures';
 import {
   advanceTime,
@@ -55,4 +56,25 @@ test('a failed lookup labels the point with its coordinates', async () => {
   await advanceTime(300);
 
   expect(getButton(/^Start point: 60.17130, 24.94150/)).toBeOnTheScreen();
+});
+
+test('a late fix does not move a pin that was dragged meanwhile', async () => {
+  const { location } = await renderAppAtStation();
+  await openPicker();
+  const resolveFix = deferNextCall(location.getFix);
+  await pressButton('Move to my location');
+
+  act(() => getCanvasProps().gestures.onDrag());
+  resolveFix({ fix: createFix() });
+  await advanceTime();
+
+  expect(getCanvasProps().camera.center.lat).toBe(STATION.lat);
+});
+
+test('a map that has no room asks for storage', async () => {
+  await renderApp(({ installTiles }) => installTiles.mockRejectedValue({ isStorageFull: true }));
+
+  await openPicker();
+
+  expect(screen.getByText('Free up some storage to see the map')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
-import { measureDistanceM } from '../map/geometry';
+import { isInsideBounds, measureDistanceM } from '../map/geometry';
 import { readRecord, saveRecord } from '../storage/records';
 import { chosenPointSchema, getFixInRegion, MAX_FIX_AGE_MS } from './startPoint';
 
@@ -27,12 +27,14 @@ export async function createStartPointStore(services) {
     readRecord(SELECTION_KEY, selectionSchema),
     readRecord(RECENTS_KEY, z.array(chosenPointSchema)),
   ]);
+  // An update of the app can change its region.
+  const isInRegion = (point) => isInsideBounds(point, services.region.bounds);
   // Only the latest request for a fix may change the state.
   let latestRequest = null;
 
   return createStore((set, get) => ({
-    startPoint: selection?.source === 'gps' ? null : selection,
-    recentPoints: storedRecentPoints ?? [],
+    startPoint: selection && selection.source !== 'gps' && isInRegion(selection) ? selection : null,
+    recentPoints: storedRecentPoints?.filter(isInRegion) ?? [],
     isGpsRequested: selection?.source === 'gps',
     isLocating: false,
     locationProblem: null,

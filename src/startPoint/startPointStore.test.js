@@ -19,6 +19,14 @@ test('the last five distinct points are remembered, newest first', async () => {
   expect(getState().recentPoints.map(({ label }) => label)).toEqual([...'CFEDB']);
 });
 
+test('a stored point of another region is not restored', async () => {
+  (await launchStore()).getState().choosePoint({ ...TYPED_STATION, lat: 49.4, lon: 8.68 });
+
+  const { getState } = await launchStore();
+
+  expect(getState()).toMatchObject({ startPoint: null, recentPoints: [] });
+});
+
 test('the coordinates of a GPS fix are not stored', async () => {
   const { getState } = await launchStore();
 

@@ -58,10 +58,11 @@ export function usePinPosition() {
     },
 
     async moveToDevice() {
+      hasUserMoved.current = false;
       setLocationState({ isLocating: true });
       const { fix, problem } = await getFixInRegion(services, { canPrompt: true });
       setLocationState({ problem });
-      if (fix) moveCamera(fix);
+      if (fix && !hasUserMoved.current) moveCamera(fix);
     },
   };
 }
