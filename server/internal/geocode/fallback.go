@@ -1,6 +1,7 @@
 package geocode
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
@@ -14,6 +15,13 @@ const (
 	maxTruncationCount   = 8
 	maxHouseNumberLength = 4
 	minStreetLength      = 5
+	// minAddressWordCount is the length of "10 Downing Street".
+	minAddressWordCount = 3
+)
+
+var (
+	unitPattern    = regexp.MustCompile(`(?i)\b(apartment|apt|flat|ste|suite|unit)[.# ]*\d\w*`)
+	ordinalPattern = regexp.MustCompile(`(1st|2nd|3rd|\dth)$`)
 )
 
 // findMatchesWithFallback shortens text until it matches, because a pasted address often holds a
@@ -25,35 +33,44 @@ func (i *Index) findMatchesWithFallback(text string, near *orb.Point) []match {
 
 	// The street in the typed town comes before its house number in other towns.
 	var streetMatches []match
-	for _, query := range append([]string{text}, listTruncatedQueries(text)...) {
+	address := unitPattern.ReplaceAllString(text, "")
+	for _, query := range append(slices.Compact([]string{text, address}), listTruncatedQueries(address)...) {
 		typed := words.SplitText(query)
-		matches, numberIndex := findMatches(typed), findHouseNumber(typed)
-		if len(matches) == 0 && numberIndex >= 0 {
-			matches = findMatches(append(removeNumbers(typed), typed[numberIndex]))
+		matches := findMatches(typed)
+		streetWords, houseNumber := splitHouseNumber(typed)
+		if len(matches) == 0 && houseNumber != "" {
+			matches = findMatches(append(streetWords, houseNumber))
 		}
 		if len(matches) > 0 {
 			return append(streetMatches, matches...)
 		}
-		if streetMatches == nil && numberIndex >= 0 {
-			streetMatches = i.keepLeadingStreet(i.findMatches(exactParser.parseQuery(removeNumbers(typed)), near))
+		if streetMatches == nil && houseNumber != "" {
+			streetMatches = i.keepLeadingStreet(i.findMatches(exactParser.parseQuery(streetWords), near))
 		}
 	}
 	return streetMatches
 }
 
-// findHouseNumber returns the index of the only number that is too short for a postcode. It returns -1
-// when there are several, as in "350 5th Avenue", or when the other words are too short for a street.
-func findHouseNumber(typed []string) int {
-	isHouseNumber := func(word string) bool { return words.IsNumber(word) && len(word) <= maxHouseNumberLength }
-	index := slices.IndexFunc(typed, isHouseNumber)
-	if slices.ContainsFunc(typed[index+1:], isHouseNumber) || countLetters(removeNumbers(typed)) < minStreetLength {
-		return -1
+// splitHouseNumber removes the numbers from typed, and returns the only one that is too short for a
+// postcode. houseNumber is empty when there are several, or when the other words are too short for a street.
+func splitHouseNumber(typed []string) (streetWords []string, houseNumber string) {
+	var shortNumbers []string
+	for index, word := range typed {
+		if !words.IsNumber(word) || isStreetOrdinal(typed, index) {
+			streetWords = append(streetWords, word)
+		} else if len(word) <= maxHouseNumberLength {
+			shortNumbers = append(shortNumbers, word)
+		}
 	}
-	return index
+	if len(shortNumbers) != 1 || countLetters(streetWords) < minStreetLength {
+		return nil, ""
+	}
+	return streetWords, shortNumbers[0]
 }
 
-func removeNumbers(typed []string) []string {
-	return slices.DeleteFunc(slices.Clone(typed), words.IsNumber)
+// isStreetOrdinal detects the "5" of "350 5th Avenue", but not the "1" of "1 St James's Street".
+func isStreetOrdinal(typed []string, index int) bool {
+	return index > 0 && index < len(typed)-1 && ordinalPattern.MatchString(typed[index]+typed[index+1])
 }
 
 // keepLeadingStreet returns the first of matches if it is a street, or nil.
@@ -64,8 +81,7 @@ func (i *Index) keepLeadingStreet(matches []match) []match {
 	return matches[:1]
 }
 
-// listTruncatedQueries removes the comma-separated parts of text one by one, then the words from its
-// house number on.
+// listTruncatedQueries removes the comma-separated parts of text one by one, then its last words.
 func listTruncatedQueries(text string) []string {
 	var queries []string
 	parts := strings.Split(text, ",")
@@ -80,12 +96,27 @@ func listTruncatedQueries(text string) []string {
 		queries = append(queries, strings.Join(parts, ","))
 	}
 
-	remaining := words.SplitText(parts[0])
-	numberIndex := slices.IndexFunc(remaining, words.IsNumber)
-	if numberIndex > 0 && countLetters(remaining[:numberIndex]) >= minStreetLength {
-		for length := len(remaining) - 1; length >= numberIndex; length-- {
-			queries = append(queries, strings.Join(remaining[:length], " "))
-		}
+	remaining, requiredCount := splitAddress(parts[0])
+	for length := len(remaining) - 1; length >= requiredCount; length-- {
+		queries = append(queries, strings.Join(remaining[:length], " "))
 	}
 	return queries[max(0, len(queries)-maxTruncationCount):]
+}
+
+// splitAddress returns the words of text, and how many leading ones name its street. Text that is no
+// address requires them all.
+func splitAddress(text string) (typed []string, requiredCount int) {
+	typed = words.SplitText(text)
+	switch numberIndex := slices.IndexFunc(typed, words.IsNumber); {
+	case numberIndex > 0 && countLetters(typed[:numberIndex]) >= minStreetLength:
+		return typed, numberIndex
+	case numberIndex == 0:
+		typed = strings.Fields(strings.ToLower(text)) // "5th" and "SW1A" stay whole.
+		requiredCount = len(typed)
+		for requiredCount > minAddressWordCount && synonyms[typed[requiredCount-1]] == "" { // "Rd" or "NW" ends a street.
+			requiredCount--
+		}
+		return typed, requiredCount
+	}
+	return typed, len(typed)
 }

@@ -151,3 +151,25 @@ func TestTypedStreetWinsOverSimilarStreetInTypedTown(t *testing.T) {
 
 	assert.Equal(t, "Adlerstraße", index.SuggestLocations("Adlerstraße 999, Heidelberg", nil)[0].Label)
 }
+
+func TestFirstSuggestionForEnglishAddress(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{
+		{Type: dataset.FeatureAddress, Label: "221B Baker Street"},
+		{Type: dataset.FeatureAddress, Label: "29 Isokon Flats"},
+		{Type: dataset.FeatureStreet, Label: "Baker Street"},
+		{Type: dataset.FeatureStreet, Label: "14th Street Northwest"},
+		{Type: dataset.FeatureLandmark, Label: "British Museum"},
+	})
+	for text, expected := range map[string]string{
+		"Flat 2, 221B Baker Street, London":   "221B Baker Street",
+		"221B Baker Street Apt. #4":           "221B Baker Street",
+		"221B Baker Street London NW1 6XE UK": "221B Baker Street",
+		"221 Baker Street":                    "221B Baker Street",
+		"703 14th St NW":                      "14th Street Northwest",
+		"the british museum":                  "British Museum",
+	} {
+		suggestions := index.SuggestLocations(text, nil)
+		require.NotEmpty(t, suggestions, text)
+		assert.Equal(t, expected, suggestions[0].Label, text)
+	}
+}
