@@ -43,6 +43,7 @@ func NewCalendar(timeZone, countryCode string) (*Calendar, error) {
 	}
 	holidays := &cal.Calendar{Cacheable: true}
 	holidays.AddHoliday(holidaysByCountry[countryCode]...)
+	holidays.AddHoliday(addedHolidaysByCountry[countryCode]...)
 	return &Calendar{location: location, holidays: holidays}, nil
 }
 

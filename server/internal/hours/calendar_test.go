@@ -20,11 +20,17 @@ func TestPublicHolidaysDependOnCountry(t *testing.T) {
 		{"DE", "2027-01-06 12:00", true},
 		{"DE-BW", "2027-01-06 12:00", false},
 		{"RU", "2027-01-05 12:00", false},
+		{"CH-VD", "2027-09-20 12:00", false},
+		{"BG", "2028-04-15 12:00", false},
 	}
 	for _, testCase := range cases {
 		status := getCountryStatus(t, testCase.countryCode, "Mo-Sa 09:00-18:00; PH off", testCase.now)
 		assert.Equal(t, testCase.expectedIsOpen, status.IsOpenNow, "%+v", testCase)
 	}
+}
+
+func TestEasterSundayIsPublicHoliday(t *testing.T) {
+	assert.False(t, getCountryStatus(t, "NL", "Mo-Su 09:00-18:00; PH off", "2027-03-28 12:00").IsOpenNow)
 }
 
 func TestHolidayRuleRequiresHolidayCalendar(t *testing.T) {
