@@ -6,17 +6,21 @@ import (
 	"fmt"
 	"io"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 
 	"github.com/paulmach/orb"
+	"golang.org/x/text/language"
 
 	"nearfoot/server/internal/osmimport"
 )
 
 var (
 	countryCodePattern = regexp.MustCompile(`^[A-Z]{2}(-[A-Z0-9]{1,3})?$`)
-	worldBounds        = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
+	// These load as time zones, and would put the hours of a summer off by one.
+	standardTimeAbbreviations = []string{"EST", "MST", "GMT"}
+	worldBounds               = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
 )
 
 type settings struct {
@@ -51,10 +55,26 @@ func parseFlags(args []string, usageOutput io.Writer) (settings, error) {
 		}
 	}
 	parsed.CountryCode = strings.ToUpper(parsed.CountryCode)
-	if !countryCodePattern.MatchString(parsed.CountryCode) {
-		return settings{}, fmt.Errorf("--country is %q, expected a code such as FI or DE-BW", parsed.CountryCode)
+	return parsed, errors.Join(checkCountryCode(parsed.CountryCode), checkTimeZone(parsed.TimeZone))
+}
+
+func checkCountryCode(code string) error {
+	country, _, _ := strings.Cut(code, "-")
+	region, err := language.ParseRegion(country)
+	if err != nil || !countryCodePattern.MatchString(code) || !region.Canonicalize().IsCountry() {
+		return fmt.Errorf("--country is %q, expected an ISO 3166 code such as FI or DE-BW", code)
 	}
-	return parsed, nil
+	if region != region.Canonicalize() {
+		return fmt.Errorf("--country is %q, expected the ISO 3166 code %s", code, region.Canonicalize())
+	}
+	return nil
+}
+
+func checkTimeZone(name string) error {
+	if slices.Contains(standardTimeAbbreviations, name) {
+		return fmt.Errorf("--time-zone %s has no daylight saving time; name a city, as in America/New_York", name)
+	}
+	return nil
 }
 
 func parseBounds(value string) (*orb.Bound, error) {

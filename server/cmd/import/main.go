@@ -15,6 +15,7 @@ import (
 	"nearfoot/server/internal/hours"
 	"nearfoot/server/internal/osmfile"
 	"nearfoot/server/internal/osmimport"
+	"nearfoot/server/internal/quota"
 	"nearfoot/server/internal/ratings"
 )
 
@@ -83,6 +84,9 @@ func createStagingDirectory(parsed settings) (string, error) {
 		}
 		if !output.Mode().IsRegular() || isOutput(parsed.pbfPath) || isOutput(parsed.ratingsPath) {
 			return "", fmt.Errorf("%q is the --pbf file, the --ratings file or not a regular file", output.Name())
+		}
+		if quota.IsDatabase(parsed.outputPath) {
+			return "", fmt.Errorf("%q is a quota database", output.Name())
 		}
 	}
 	return os.MkdirTemp(filepath.Dir(parsed.outputPath), ".import-")

@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"nearfoot/server/internal/dataset"
+	"nearfoot/server/internal/quota"
 	"nearfoot/server/internal/testkit"
 )
 
@@ -74,6 +75,17 @@ func TestRatingsReachTheirPlaces(t *testing.T) {
 	assert.Contains(t, summary, "1 of 2 ratings match no place")
 }
 
+func TestImportRefusesToReplaceQuotaDatabase(t *testing.T) {
+	databasePath := filepath.Join(t.TempDir(), "nearfoot.db")
+	quotas, err := quota.OpenService(t.Context(), databasePath, quota.Options{})
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, quotas.Close()) })
+
+	err = runImport(t.Context(), createArgs(databasePath), io.Discard, io.Discard)
+
+	assert.ErrorContains(t, err, "is a quota database")
+}
+
 func TestFailedImportNamesCauseAndKeepsOutput(t *testing.T) {
 	extract, err := os.ReadFile(helsinkiPath)
 	require.NoError(t, err)
@@ -86,6 +98,11 @@ func TestFailedImportNamesCauseAndKeepsOutput(t *testing.T) {
 		"no such file":             {"--pbf", "missing.osm.pbf"},
 		"unknown time zone":        {"--time-zone", "Helsinki"},
 		"--country is":             {"--country", "Finland"},
+		"code such as FI":          {"--country", "XX"},
+		"the ISO 3166 code GB":     {"--country", "UK"},
+		"no daylight saving time":  {"--time-zone", "EST"},
+		"lacks DenseNodes":         {"--pbf", writeFile(t, testkit.EncodePBFHeader("OsmSchema-V0.6", ""))},
+		"has LocationsOnWays":      {"--pbf", writeFile(t, testkit.EncodePBFHeader("DenseNodes", "LocationsOnWays"))},
 		"--region-name is":         {"--region-name", " "},
 		"unexpected argument":      {"--region-name", "Central", "Helsinki"},
 		"is not writable":          {"--output", filepath.Join(t.TempDir(), "missing", "region.db")},

@@ -47,6 +47,9 @@ type scan struct {
 
 // ScanElements visits the selected elements of file. It returns the header's bounding box, or nil.
 func ScanElements(ctx context.Context, file io.ReadSeeker, options Options) (*orb.Bound, error) {
+	if err := checkVariant(ctx, file); err != nil {
+		return nil, err
+	}
 	if options.Bounds != nil {
 		options.Bounds = new(geo.BoundPad(*options.Bounds, boundsMarginM))
 	}

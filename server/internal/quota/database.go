@@ -25,6 +25,16 @@ const (
 		ROLLBACK`
 )
 
+// IsDatabase reports whether the file at path holds balances.
+func IsDatabase(path string) bool {
+	db, pool, err := sqlitefile.Open(path, "mode=ro")
+	if err != nil {
+		return false
+	}
+	defer pool.Close() //nolint:errcheck // The file is only read.
+	return db.Migrator().HasTable(&Quota{})
+}
+
 // openDatabase opens or creates the database at path and applies its migrations.
 func openDatabase(ctx context.Context, path string) (*gorm.DB, *sql.DB, error) {
 	db, pool, err := sqlitefile.Open(path, databaseParameters)

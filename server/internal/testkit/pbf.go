@@ -33,9 +33,15 @@ func (e *Extract) EncodePBF() []byte {
 		table = append(table, encodeMessage(1, []byte(text))...)
 	}
 	return slices.Concat(
-		encodeFileBlock("OSMHeader", encodeMessage(4, []byte("DenseNodes"))),
+		EncodePBFHeader("DenseNodes", "Sort.Type_then_ID"),
 		encodeFileBlock("OSMData", append(encodeMessage(1, table), groups...)),
 	)
+}
+
+// EncodePBFHeader returns the first block of a PBF file.
+func EncodePBFHeader(requiredFeature, optionalFeature string) []byte {
+	features := append(encodeMessage(4, []byte(requiredFeature)), encodeMessage(5, []byte(optionalFeature))...)
+	return encodeFileBlock("OSMHeader", features)
 }
 
 type stringTable []string
