@@ -2,7 +2,9 @@ package quota
 
 import (
 	"cmp"
+	"context"
 	"errors"
+	"sync/atomic"
 
 	"gorm.io/gorm"
 )
@@ -33,6 +35,8 @@ type queuedTransaction struct {
 	execute func(*gorm.DB) error
 	err     error
 	done    chan struct{}
+	// isClaimed is set by the batch that runs the transaction or by the caller that cancels it, whichever is first.
+	isClaimed atomic.Bool
 }
 
 func newBatchWriter(db *gorm.DB) *batchWriter {
@@ -41,7 +45,7 @@ func newBatchWriter(db *gorm.DB) *batchWriter {
 
 // runTransaction commits the changes of execute unless it returns an error. The caller that gets the
 // lock runs the transactions of all that are waiting.
-func (w *batchWriter) runTransaction(execute func(*gorm.DB) error) error {
+func (w *batchWriter) runTransaction(ctx context.Context, execute func(*gorm.DB) error) error {
 	queued := &queuedTransaction{execute: execute, done: make(chan struct{})}
 	select {
 	case w.queue <- queued:
@@ -52,6 +56,12 @@ func (w *batchWriter) runTransaction(execute func(*gorm.DB) error) error {
 		select {
 		case <-queued.done:
 			return queued.err
+		case <-ctx.Done():
+			if !queued.isClaimed.Swap(true) {
+				return ctx.Err()
+			}
+			<-queued.done
+			return queued.err
 		case w.writeLock <- struct{}{}:
 			w.commitBatchAndUnlock()
 		}
@@ -59,9 +69,11 @@ func (w *batchWriter) runTransaction(execute func(*gorm.DB) error) error {
 }
 
 func (w *batchWriter) commitBatchAndUnlock() {
-	batch := make([]*queuedTransaction, min(len(w.queue), maxBatchSize))
-	for index := range batch {
-		batch[index] = <-w.queue
+	var batch []*queuedTransaction
+	for range min(len(w.queue), maxBatchSize) {
+		if queued := <-w.queue; !queued.isClaimed.Swap(true) {
+			batch = append(batch, queued)
+		}
 	}
 	commitErr := errBatchPanicked
 	defer func() {

@@ -1,6 +1,7 @@
 package quota
 
 import (
+	"context"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -21,7 +22,7 @@ func newMemoryWriter(t *testing.T) *batchWriter {
 }
 
 func executeStatement(writer *batchWriter, statement string) error {
-	return writer.runTransaction(func(db *gorm.DB) error { return db.Exec(statement).Error })
+	return writer.runTransaction(context.Background(), func(db *gorm.DB) error { return db.Exec(statement).Error })
 }
 
 func listItemIDs(t *testing.T, writer *batchWriter) []int {
@@ -37,14 +38,14 @@ func TestFullQueueRejectsTransaction(t *testing.T) {
 		writer.queue <- nil
 	}
 
-	assert.ErrorIs(t, writer.runTransaction(nil), ErrOverloaded)
+	assert.ErrorIs(t, writer.runTransaction(t.Context(), nil), ErrOverloaded)
 }
 
 func TestPanicRollsBackAndReleasesWriteLock(t *testing.T) {
 	writer := newMemoryWriter(t)
 
 	require.Panics(t, func() {
-		_ = writer.runTransaction(func(db *gorm.DB) error {
+		_ = writer.runTransaction(t.Context(), func(db *gorm.DB) error {
 			db.Exec("INSERT INTO items (id) VALUES (1)")
 			panic("defect")
 		})
@@ -72,5 +73,22 @@ func TestErrorUndoesOnlyItsOwnTransactionInBatch(t *testing.T) {
 
 	require.NoError(t, executeStatement(writer, "INSERT INTO items (id) VALUES (2)"))
 
+	assert.Equal(t, []int{2}, listItemIDs(t, writer))
+}
+
+func TestTransactionThatTimesOutInQueueNeverRuns(t *testing.T) {
+	writer := newMemoryWriter(t)
+	ctx, cancel := context.WithTimeout(t.Context(), 0)
+	defer cancel()
+
+	writer.writeLock <- struct{}{}
+	err := writer.runTransaction(
+		ctx,
+		func(db *gorm.DB) error { return db.Exec("INSERT INTO items (id) VALUES (1)").Error },
+	)
+	<-writer.writeLock
+
+	require.ErrorIs(t, err, context.DeadlineExceeded)
+	require.NoError(t, executeStatement(writer, "INSERT INTO items (id) VALUES (2)"))
 	assert.Equal(t, []int{2}, listItemIDs(t, writer))
 }

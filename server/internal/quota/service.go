@@ -56,7 +56,7 @@ func (s *Service) runTransaction(
 	renewals := map[string]renewal{}
 	for {
 		var quota Quota
-		err := s.writer.runTransaction(func(db *gorm.DB) (err error) {
+		err := s.writer.runTransaction(ctx, func(db *gorm.DB) (err error) {
 			tx := &transaction{db: db, now: s.options.Now().UTC(), renewals: renewals}
 			if quota, err = tx.loadQuota(installID); err != nil {
 				return err
