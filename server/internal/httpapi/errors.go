@@ -2,8 +2,10 @@ package httpapi
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
+	"net"
 	"net/http"
 	"runtime/debug"
 	"strconv"
@@ -20,11 +22,12 @@ import (
 const statusClientClosedRequest = 499
 
 var (
-	errUnknownPath   = errors.New("no route matches the path")
-	errUnknownMethod = errors.New("the route does not accept the method")
-	errNoLabel       = errors.New("no named feature is within 200 m of lat and lon")
-	errBodyTooLarge  = fmt.Errorf("body exceeds %d bytes", maxBodyBytes)
-	errQueryTooLarge = fmt.Errorf("query string exceeds %d bytes", maxQueryBytes)
+	errUnknownPath    = errors.New("no route matches the path")
+	errUnknownMethod  = errors.New("the route does not accept the method")
+	errNoLabel        = errors.New("no named feature is within 200 m of lat and lon")
+	errBodyIncomplete = errors.New("body did not arrive completely")
+	errBodyTooLarge   = fmt.Errorf("body exceeds %d bytes", maxBodyBytes)
+	errQueryTooLarge  = fmt.Errorf("query string exceeds %d bytes", maxQueryBytes)
 )
 
 // publicErrors are the errors whose text a client may see.
@@ -68,7 +71,13 @@ func writeError(c *gin.Context, err error) {
 		api.Error{Code: api.ErrorCodeInternalError, Message: "internal server error"})
 }
 
+// writeInvalidRequest rewords the errors whose text holds socket addresses or Go types.
 func writeInvalidRequest(c *gin.Context, err error) {
+	if errors.As(err, new(*net.OpError)) {
+		err = errBodyIncomplete
+	} else if typeErr, isTypeErr := errors.AsType[*json.UnmarshalTypeError](err); isTypeErr {
+		err = fmt.Errorf("%s is %s, expected %s", typeErr.Field, typeErr.Value, typeErr.Type.Kind())
+	}
 	c.AbortWithStatusJSON(http.StatusBadRequest, api.Error{Code: api.ErrorCodeInvalidRequest, Message: err.Error()})
 }
 

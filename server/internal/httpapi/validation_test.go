@@ -2,10 +2,13 @@ package httpapi_test
 
 import (
 	"encoding/json"
+	"net"
 	"net/http"
 	"net/http/httptest"
+	"os"
 	"strings"
 	"testing"
+	"testing/iotest"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -35,13 +38,29 @@ func TestInvalidBodyFieldIsNamedWithItsValue(t *testing.T) {
 	}
 }
 
-func TestLeapSecondIsRejectedWithItsField(t *testing.T) {
+func sendEditedSearch(t *testing.T, oldText, newText string) *httptest.ResponseRecorder {
+	t.Helper()
 	body, err := json.Marshal(testkit.NewSearchRequest())
 	require.NoError(t, err)
+	return newClient(t).SendSearch(strings.Replace(string(body), oldText, newText, 1))
+}
 
-	response := newClient(t).SendSearch(strings.Replace(string(body), "T00:00:00Z", "T23:59:60Z", 1))
+func TestLeapSecondIsRejectedWithItsField(t *testing.T) {
+	response := sendEditedSearch(t, "T00:00:00Z", "T23:59:60Z")
 
 	assertInvalidRequest(t, response, `createdAt is "0001-01-01T23:59:60Z"`)
+}
+
+func TestIntegerWithDecimalPointIsRejectedWithItsField(t *testing.T) {
+	response := sendEditedSearch(t, `"maxWalkMin":15`, `"maxWalkMin":15.0`)
+
+	assertInvalidRequest(t, response, "maxWalkMin is number 15.0, expected int")
+}
+
+func TestBodyReadErrorHidesSocketAddresses(t *testing.T) {
+	readErr := &net.OpError{Op: "read", Addr: &net.TCPAddr{IP: net.IPv4(192, 0, 2, 1)}, Err: os.ErrDeadlineExceeded}
+
+	assertInvalidRequest(t, newClient(t).SendSearch(iotest.ErrReader(readErr)), "body did not arrive completely")
 }
 
 func TestMalformedBodyIsRejected(t *testing.T) {

@@ -3,8 +3,10 @@ package testkit
 import (
 	"bytes"
 	"encoding/json"
+	"io"
 	"net/http"
 	"net/http/httptest"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -36,16 +38,22 @@ func NewSearchRequest() api.SearchRequest {
 	}
 }
 
-// NewRequest encodes body as JSON unless it is nil or a string.
+// NewRequest encodes body as JSON unless it is nil, a string or an io.Reader.
 func (c *Client) NewRequest(method, target string, body any) *http.Request {
 	c.tb.Helper()
-	var content bytes.Buffer
-	if text, isText := body.(string); isText {
-		content.WriteString(text)
-	} else if body != nil {
-		require.NoError(c.tb, json.NewEncoder(&content).Encode(body))
+	var content io.Reader
+	switch typed := body.(type) {
+	case nil:
+	case io.Reader:
+		content = typed
+	case string:
+		content = strings.NewReader(typed)
+	default:
+		encoded, err := json.Marshal(body)
+		require.NoError(c.tb, err)
+		content = bytes.NewReader(encoded)
 	}
-	request := httptest.NewRequestWithContext(c.tb.Context(), method, target, &content)
+	request := httptest.NewRequestWithContext(c.tb.Context(), method, target, content)
 	request.Header, request.RemoteAddr = c.Header.Clone(), c.RemoteAddress
 	return request
 }
