@@ -31,6 +31,7 @@ function importExtract(args, stagingDirectory) {
   const cwd = process.env.INIT_CWD;
   const { pbf } = parseArgs({ args, strict: false, options: { pbf: { type: 'string' } } }).values;
 
+  console.log('Building the importer. The first build takes a few minutes.');
   const packages = ['./cmd/import', './cmd/maplayers'];
   runCommand('go', ['-C', 'server', 'build', '-o', stagingDirectory, ...packages]);
   runCommand(getPath('import'), [...args, '--output', datasetPath], { cwd });
