@@ -31,6 +31,7 @@ import (
 	"github.com/rickar/cal/v2/mt"
 	"github.com/rickar/cal/v2/nl"
 	"github.com/rickar/cal/v2/no"
+	"github.com/rickar/cal/v2/nz"
 	"github.com/rickar/cal/v2/pl"
 	"github.com/rickar/cal/v2/pt"
 	"github.com/rickar/cal/v2/ro"
@@ -43,8 +44,8 @@ import (
 	"github.com/rickar/cal/v2/za"
 )
 
-// holidaysByCountry maps ISO 3166 codes to public holidays. It omits the library's calendars that have wrong
-// days or lack lunar ones: AR, AU-WA, CH, CH-BL, CH-GE, CH-GR, CH-LU, CH-ZG, KE, MX, NZ, TH and UA.
+// holidaysByCountry maps ISO 3166 codes to the library's public holidays. Its calendars with wrong days
+// are absent: addedHolidaysByCountry replaces some, and AR, AU-WA, KE, TH and UA have none.
 var holidaysByCountry = map[string][]*cal.Holiday{
 	"AT": at.Holidays, "BE": be.Holidays, "BG": bg.Holidays, "BR": br.Holidays,
 	"CA": ca.Holidays, "CY": cy.Holidays, "CZ": cz.Holidays, "DE": de.Holidays,
@@ -52,10 +53,10 @@ var holidaysByCountry = map[string][]*cal.Holiday{
 	"FR": fr.Holidays, "GB": gb.Holidays, "GR": gr.Holidays, "HR": hr.Holidays,
 	"HU": hu.Holidays, "IE": ie.Holidays, "IS": is.Holidays, "IT": it.Holidays,
 	"JP": jp.Holidays, "LT": lt.Holidays, "LU": lu.Holidays, "LV": lv.Holidays,
-	"MT": mt.Holidays, "NL": nl.Holidays, "NO": no.Holidays, "PL": pl.Holidays,
-	"PT": pt.Holidays, "RO": ro.Holidays, "RS": rs.Holidays, "RU": ru.Holidays,
-	"SE": se.Holidays, "SI": si.Holidays, "SK": sk.Holidays, "US": us.Holidays,
-	"ZA": za.Holidays,
+	"MT": mt.Holidays, "NL": nl.Holidays, "NO": no.Holidays, "NZ": nz.Holidays,
+	"PL": pl.Holidays, "PT": pt.Holidays, "RO": ro.Holidays, "RS": rs.Holidays,
+	"RU": ru.Holidays, "SE": se.Holidays, "SI": si.Holidays, "SK": sk.Holidays,
+	"US": us.Holidays, "ZA": za.Holidays,
 
 	"AU-ACT": au.HolidaysACT, "AU-NSW": au.HolidaysNSW, "AU-NT": au.HolidaysNT, "AU-QLD": au.HolidaysQLD,
 	"AU-SA": au.HolidaysSA, "AU-TAS": au.HolidaysTAS, "AU-VIC": au.HolidaysVIC,
