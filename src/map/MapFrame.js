@@ -7,7 +7,7 @@ import TextButton from '../ui/TextButton';
 import { colors } from '../ui/theme';
 
 /** Measures a map, shows its loading and error states, and credits its data. */
-export default function MapFrame({ renderCanvas, style, children }) {
+export default function MapFrame({ renderCanvas, hasRetryButton = true, style, children }) {
   const { region } = useServices();
   const { status, tileSource, isStorageFull, loadTiles } = useTileStore();
   const [size, setSize] = useState(null);
@@ -31,7 +31,7 @@ export default function MapFrame({ renderCanvas, style, children }) {
           <Text variant="caption" isCentered>
             {isStorageFull ? 'Free up some storage to see the map' : "Can't load the map"}
           </Text>
-          <TextButton label="Try again" onPress={loadTiles} />
+          {hasRetryButton && <TextButton label="Try again" onPress={loadTiles} />}
         </>
       )}
       {status === 'ready' && children}

@@ -51,9 +51,10 @@ function FittedCanvas({
  * A map that is fitted to its start point and pins, or to the region when it has neither.
  * A pin is `{id, point, number, name, isSelected}`.
  */
-export default function StaticMap({ style, ...content }) {
+export default function StaticMap({ hasRetryButton, style, ...content }) {
   return (
     <MapFrame
+      hasRetryButton={hasRetryButton}
       style={style}
       renderCanvas={(canvasProps) => <FittedCanvas {...content} {...canvasProps} />}
     />

@@ -19,6 +19,13 @@ test('Search is enabled while the balance is unknown', async () => {
   expect(screen.getByLabelText('Search')).toBeEnabled();
 });
 
+test('a failed map puts no second button inside the start point card', async () => {
+  await renderApp(({ installTiles }) => installTiles.mockRejectedValue(new Error('write failed')));
+
+  expect(screen.getByText("Can't load the map")).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
 test('the balance refreshes on return to the foreground', async () => {
   const { api } = await renderApp();
   api.getQuota.mockResolvedValue(createSubscribedQuota(30));

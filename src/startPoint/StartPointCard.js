@@ -39,7 +39,7 @@ export default function StartPointCard({ onPress }) {
       style={styles.button}
     >
       <Card style={styles.card}>
-        <StaticMap startPoint={state.startPoint} style={styles.map} />
+        <StaticMap startPoint={state.startPoint} hasRetryButton={false} style={styles.map} />
         <View style={styles.summary}>
           <ListRow {...description}>
             <Text variant="smallLabel" color={colors.accent}>
