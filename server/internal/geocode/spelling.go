@@ -15,12 +15,11 @@ var synonyms = map[string]string{
 	"jl": "jalan", "jln": "jalan",
 }
 
-// spellingReplacer expands the other contractions, removes "the" and the words that announce a house
-// number, and folds German ae, oe and ue. Each word has its own space on both sides, so that adjacent
-// words both match.
+// spellingReplacer expands the other contractions, removes the words that announce a house number, and
+// folds German ae, oe and ue. Each word has its own space on both sides, so that adjacent words both match.
 var spellingReplacer = strings.NewReplacer(
 	" st ", " saint ", " avda ", " av ", " пр  т ", " проспект ", " б  р ", " бульвар ",
-	" the ", " ", " no ", " ", " nr ", " ", " blk ", " ", " д ", " ", " дом ", " ",
+	" no ", " ", " nr ", " ", " blk ", " ", " д ", " ", " дом ", " ",
 	"ae", "a", "oe", "o", "ue", "u",
 )
 

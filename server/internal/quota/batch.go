@@ -50,6 +50,7 @@ func (w *batchWriter) runTransaction(ctx context.Context, execute func(*gorm.DB)
 	select {
 	case w.queue <- queued:
 	default:
+		w.commitBatchIfIdle() // No caller is left to drain a queue of cancelled transactions.
 		return ErrOverloaded
 	}
 	for {
@@ -65,6 +66,14 @@ func (w *batchWriter) runTransaction(ctx context.Context, execute func(*gorm.DB)
 		case w.writeLock <- struct{}{}:
 			w.commitBatchAndUnlock()
 		}
+	}
+}
+
+func (w *batchWriter) commitBatchIfIdle() {
+	select {
+	case w.writeLock <- struct{}{}:
+		w.commitBatchAndUnlock()
+	default:
 	}
 }
 

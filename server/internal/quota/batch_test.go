@@ -34,11 +34,27 @@ func listItemIDs(t *testing.T, writer *batchWriter) []int {
 
 func TestFullQueueRejectsTransaction(t *testing.T) {
 	writer := newBatchWriter(nil)
+	writer.writeLock <- struct{}{}
 	for range maxQueueLength {
 		writer.queue <- nil
 	}
 
 	assert.ErrorIs(t, writer.runTransaction(t.Context(), nil), ErrOverloaded)
+}
+
+func TestQueueThatIsFullOfCancelledTransactionsRecovers(t *testing.T) {
+	writer := newMemoryWriter(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+	writer.writeLock <- struct{}{}
+	for range maxQueueLength {
+		require.ErrorIs(t, writer.runTransaction(ctx, nil), context.Canceled)
+	}
+	<-writer.writeLock
+
+	require.ErrorIs(t, executeStatement(writer, "SELECT 1"), ErrOverloaded)
+
+	assert.NoError(t, executeStatement(writer, "INSERT INTO items (id) VALUES (1)"))
 }
 
 func TestPanicRollsBackAndReleasesWriteLock(t *testing.T) {
