@@ -20,8 +20,9 @@ const (
 )
 
 var (
-	unitPattern    = regexp.MustCompile(`(?i)\b(apartment|apt|flat|ste|suite|unit)[.# ]*\d\w*`)
-	ordinalPattern = regexp.MustCompile(`(1st|2nd|3rd|\dth)$`)
+	leadingUnitPattern    = regexp.MustCompile(`(?i)^ *(apartment|apt|flat|suite|unit)[.# ]*\d\w* *,`)
+	leadingArticlePattern = regexp.MustCompile(`(?i)^( *the )+`)
+	ordinalPattern        = regexp.MustCompile(`(1st|2nd|3rd|\dth)$`)
 )
 
 // findMatchesWithFallback shortens text until it matches, because a pasted address often holds a
@@ -31,9 +32,8 @@ func (i *Index) findMatchesWithFallback(text string, near *orb.Point) []match {
 	exactParser := queryParser{vocabulary: &i.vocabulary, termsByWord: map[string]*term{}}
 	findMatches := func(queryWords []string) []match { return i.findMatches(parser.parseQuery(queryWords), near) }
 
-	// The street in the typed town comes before its house number in other towns.
 	var streetMatches []match
-	address := unitPattern.ReplaceAllString(text, "")
+	address := leadingUnitPattern.ReplaceAllString(text, "")
 	for _, query := range append(slices.Compact([]string{text, address}), listTruncatedQueries(address)...) {
 		typed := words.SplitText(query)
 		matches := findMatches(typed)
@@ -42,13 +42,26 @@ func (i *Index) findMatchesWithFallback(text string, near *orb.Point) []match {
 			matches = findMatches(append(streetWords, houseNumber))
 		}
 		if len(matches) > 0 {
-			return append(streetMatches, matches...)
+			return i.mergeStreetMatches(streetMatches, matches)
 		}
 		if streetMatches == nil && houseNumber != "" {
 			streetMatches = i.keepLeadingStreet(i.findMatches(exactParser.parseQuery(streetWords), near))
 		}
 	}
+	if streetMatches == nil && leadingArticlePattern.MatchString(text) {
+		return i.findMatchesWithFallback(leadingArticlePattern.ReplaceAllString(text, ""), near)
+	}
 	return streetMatches
+}
+
+// mergeStreetMatches puts the street in the typed town before its house number in another town.
+func (i *Index) mergeStreetMatches(streetMatches, matches []match) []match {
+	getMunicipality := func(m match) string { return i.features[m.featureIndex].Municipality }
+	if len(streetMatches) > 0 && getMunicipality(streetMatches[0]) == getMunicipality(matches[0]) &&
+		i.features[matches[0].featureIndex].Type == dataset.FeatureAddress {
+		return append(matches, streetMatches...)
+	}
+	return append(streetMatches, matches...)
 }
 
 // splitHouseNumber removes the numbers from typed, and returns the only one that is too short for a

@@ -173,3 +173,20 @@ func TestFirstSuggestionForEnglishAddress(t *testing.T) {
 		assert.Equal(t, expected, suggestions[0].Label, text)
 	}
 }
+
+func TestNameWithArticleWinsOverStationWithoutIt(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{
+		{Type: dataset.FeatureStation, Label: "Royal Oak"}, {Type: dataset.FeaturePlace, Label: "The Royal Oak"},
+	})
+
+	assert.Equal(t, "The Royal Oak", index.SuggestLocations("the royal oak", nil)[0].Label)
+}
+
+func TestAddressWinsOverItsStreetInSameTown(t *testing.T) {
+	index := geocode.NewIndex([]dataset.Feature{
+		{Type: dataset.FeatureStreet, Label: "33rd Street", Keywords: "Washington"},
+		{Type: dataset.FeatureAddress, Label: "5707 33rd Street"},
+	})
+
+	assert.Equal(t, "5707 33rd Street", index.SuggestLocations("5707 33rd Street, Washington", nil)[0].Label)
+}
