@@ -18,7 +18,7 @@ import (
 
 var (
 	countryCodePattern = regexp.MustCompile(`^[A-Z]{2}(-[A-Z0-9]{1,3})?$`)
-	// These load as time zones, and would put the hours of a summer off by one.
+	// These load as time zones, and shift opening hours by one hour during daylight saving time.
 	standardTimeAbbreviations = []string{"EST", "MST", "GMT"}
 	worldBounds               = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
 )

@@ -47,7 +47,7 @@ type scan struct {
 
 // ScanElements visits the selected elements of file. It returns the header's bounding box, or nil.
 func ScanElements(ctx context.Context, file io.ReadSeeker, options Options) (*orb.Bound, error) {
-	if err := checkVariant(ctx, file); err != nil {
+	if err := checkDenseNodes(ctx, file); err != nil {
 		return nil, err
 	}
 	if options.Bounds != nil {
@@ -65,9 +65,8 @@ func ScanElements(ctx context.Context, file io.ReadSeeker, options Options) (*or
 			s.nodes.sortByID()
 		}
 	}
-	// The format has no end marker, so a file that ends between two blocks decodes without an error.
-	if s.hasUntaggedNode.Load() && !s.hasWay.Load() {
-		return nil, errors.New("PBF file is truncated: it has the nodes of ways, but no way")
+	if err := s.checkCompleteness(header); err != nil {
+		return nil, err
 	}
 	for _, relation := range s.multipolygons {
 		s.visitMultipolygon(relation)
@@ -78,6 +77,17 @@ func ScanElements(ctx context.Context, file io.ReadSeeker, options Options) (*or
 	}
 	box := header.Bounds
 	return &orb.Bound{Min: orb.Point{box.MinLon, box.MinLat}, Max: orb.Point{box.MaxLon, box.MaxLat}}, nil
+}
+
+func (s *scan) checkCompleteness(header *osmpbf.Header) error {
+	// The format has no end marker, so a file that ends between two blocks decodes without an error.
+	if s.hasUntaggedNode.Load() && !s.hasWay.Load() {
+		return errors.New("PBF file is truncated: it has the nodes of ways, but no way")
+	}
+	if !s.hasUntaggedNode.Load() && header != nil && slices.Contains(header.OptionalFeatures, "LocationsOnWays") {
+		return errors.New("PBF file has LocationsOnWays instead of nodes; use the extract from which it was made")
+	}
+	return nil
 }
 
 func (s *scan) runPass(ctx context.Context, file io.ReadSeeker, elementType osm.Type) (*osmpbf.Header, error) {
