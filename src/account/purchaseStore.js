@@ -111,7 +111,7 @@ export async function createPurchaseStore({ api, billing }, { quotaStore }) {
       });
     },
   }));
-  // A renewal or a refund also ends the need to buy.
+  // A renewal or a refund increases the balance without any purchase activity.
   quotaStore.subscribe(({ quota }, previous) => {
     if (previous.quota && countSearchesLeft(quota) > countSearchesLeft(previous.quota)) {
       store.getState().closePaywall();

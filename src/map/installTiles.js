@@ -5,7 +5,7 @@ import { Unzip } from 'fflate';
 const CHUNK_BYTES = 16 * 1024;
 // The file system calls are synchronous, so the unpacking pauses this often to let the UI run.
 const TIME_SLICE_MS = 8;
-// Small files take whole disk blocks, and the app's records need room too.
+// Small files take whole disk blocks, and the app's records need free disk space too.
 const STORAGE_PER_ARCHIVE_BYTE = 2;
 
 function concatBytes(head, tail) {

@@ -75,7 +75,8 @@ export async function createSearchStore({ api }, { historyStore, quotaStore, sta
     },
   }));
   startPointStore.subscribe(({ startPoint }, previous) => {
-    if (startPoint !== previous.startPoint) store.setState({ failure: null });
+    const isAboutStartPoint = store.getState().failure?.code === 'outside_region';
+    if (isAboutStartPoint && startPoint !== previous.startPoint) store.setState({ failure: null });
   });
   return store;
 }

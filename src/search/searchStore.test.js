@@ -143,7 +143,7 @@ test('a balance that was read during a lost search is not shown', async () => {
   expect(getFreeLeft()).toBe(1);
 });
 
-test('a new start point clears the failure of the last search', async () => {
+test('a new start point clears an outside_region failure', async () => {
   const services = createFakeServices();
   services.api.searchPlaces.mockRejectedValue(createHttpError(422, { code: 'outside_region' }));
   const { searchStore, startPointStore } = await createStores(services);

@@ -71,7 +71,7 @@ test('a late fix does not move a pin that was dragged meanwhile', async () => {
   expect(getCanvasProps().camera.center.lat).toBe(STATION.lat);
 });
 
-test('a map that has no room asks for storage', async () => {
+test('a map with insufficient disk space asks for storage', async () => {
   await renderApp(({ installTiles }) => installTiles.mockRejectedValue({ isStorageFull: true }));
 
   await openPicker();
