@@ -16,7 +16,7 @@ import (
 const (
 	maxBodyBytes          = 8 << 10
 	maxQueryBytes         = 4 << 10
-	requestStackBytes     = 16 << 10
+	requestStackBytes     = 8 << 10
 	defaultRequestTimeout = 8 * time.Second
 )
 

@@ -59,6 +59,8 @@ func (r *searchResponse) VisitSearchPlacesResponse(w http.ResponseWriter) error 
 	body := slices.Concat(before, []byte(`"results":`), r.encodedResults, after)
 	w.Header().Set("Content-Type", "application/json")
 	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
-	_, err = w.Write(body)
-	return err
+	if _, err := w.Write(body); err != nil {
+		return err
+	}
+	return http.NewResponseController(w).Flush() // The client then does not wait for the request's log line.
 }
