@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"github.com/google/uuid"
 	"github.com/paulmach/orb"
 	"github.com/twpayne/go-polyline"
 
@@ -99,7 +98,7 @@ func convertExcludedCounts(counts map[search.Exclusion]int) *api.ExcludedCounts 
 
 func convertQuota(balance quota.Quota) api.Quota {
 	return api.Quota{
-		InstallID:   uuid.MustParse(balance.InstallID),
+		InstallID:   balance.InstallID.UUID,
 		FreeLeft:    balance.FreeLeft,
 		SubActive:   balance.SubActive,
 		PeriodStart: balance.PeriodStart,

@@ -38,8 +38,8 @@ func (h *handlers) SearchPlaces(
 	response := startSearchResponse(outcome, h.region.TimeZone)
 
 	deduction := quota.Deduction{
-		InstallID:    request.Params.XInstallID.String(),
-		RequestID:    request.Body.ID.String(),
+		InstallID:    quota.ID{UUID: request.Params.XInstallID},
+		RequestID:    quota.ID{UUID: request.Body.ID},
 		AdmitInstall: func() error { return h.installLimiter.TakeToken(ctx.(*gin.Context).ClientIP()) },
 	}
 	balance, err := h.Quotas.DeductSearch(getRequestContext(ctx), deduction)
@@ -62,7 +62,8 @@ func (h *handlers) SearchPlaces(
 func (h *handlers) RefundSearch(
 	ctx context.Context, request api.RefundSearchRequestObject,
 ) (api.RefundSearchResponseObject, error) {
-	balance, err := h.Quotas.RefundSearch(getRequestContext(ctx), request.Params.XInstallID.String(), request.ID.String())
+	balance, err := h.Quotas.RefundSearch(getRequestContext(ctx),
+		quota.ID{UUID: request.Params.XInstallID}, quota.ID{UUID: request.ID})
 	if err != nil {
 		return nil, err
 	}
@@ -72,7 +73,7 @@ func (h *handlers) RefundSearch(
 func (h *handlers) GetQuota(
 	ctx context.Context, request api.GetQuotaRequestObject,
 ) (api.GetQuotaResponseObject, error) {
-	balance, err := h.Quotas.GetQuota(getRequestContext(ctx), request.Params.XInstallID.String())
+	balance, err := h.Quotas.GetQuota(getRequestContext(ctx), quota.ID{UUID: request.Params.XInstallID})
 	if err != nil {
 		return nil, err
 	}
@@ -83,7 +84,7 @@ func (h *handlers) CreditPurchase(
 	ctx context.Context, request api.CreditPurchaseRequestObject,
 ) (api.CreditPurchaseResponseObject, error) {
 	balance, err := h.Quotas.CreditPurchase(getRequestContext(ctx),
-		request.Params.XInstallID.String(), quota.Kind(request.Body.Kind), request.Body.StoreTransactionID)
+		quota.ID{UUID: request.Params.XInstallID}, quota.Kind(request.Body.Kind), request.Body.StoreTransactionID)
 	if err != nil {
 		return nil, err
 	}

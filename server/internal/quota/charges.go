@@ -24,16 +24,16 @@ var (
 
 // Deduction identifies one search to pay for.
 type Deduction struct {
-	InstallID string
-	RequestID string
+	InstallID ID
+	RequestID ID
 	// AdmitInstall, if set, runs before the first search of an install. Its error cancels the deduction.
 	AdmitInstall func() error
 }
 
 // charge records which part of a balance paid for a search.
 type charge struct {
-	RequestID   string `gorm:"primaryKey"`
-	InstallID   string
+	RequestID   ID
+	InstallID   ID
 	Source      source
 	PeriodStart *time.Time
 	RefundedAt  *time.Time
@@ -89,7 +89,7 @@ func (tx *transaction) insertCharge(record charge) error {
 
 // getExhaustedError reports the repeat of a request that took the last search as a duplicate, so that
 // the client asks for its refund.
-func (tx *transaction) getExhaustedError(requestID string) error {
+func (tx *transaction) getExhaustedError(requestID ID) error {
 	result := tx.db.Find(&charge{}, "request_id = ?", requestID)
 	if result.Error != nil {
 		return fmt.Errorf("load charge: %w", result.Error)
@@ -101,7 +101,7 @@ func (tx *transaction) getExhaustedError(requestID string) error {
 }
 
 // RefundSearch returns a deducted search to the balance that it came from, at most once.
-func (s *Service) RefundSearch(ctx context.Context, installID, requestID string) (Quota, error) {
+func (s *Service) RefundSearch(ctx context.Context, installID, requestID ID) (Quota, error) {
 	return s.runTransaction(ctx, installID, func(tx *transaction, quota *Quota) error {
 		var record charge
 		var refundCount int64
@@ -114,11 +114,13 @@ func (s *Service) RefundSearch(ctx context.Context, installID, requestID string)
 		if err != nil {
 			return fmt.Errorf("load charges: %w", err)
 		}
-		if record.RequestID == "" || refundCount >= maxRefundCount || record.isExpired(quota) {
+		isCharged := record.Source != ""
+		if !isCharged || refundCount >= maxRefundCount || record.isExpired(quota) {
 			return nil
 		}
 
-		if err := tx.db.Model(&record).Update("refunded_at", tx.now).Error; err != nil {
+		err = tx.db.Model(&charge{}).Where("request_id = ?", requestID).Update("refunded_at", tx.now).Error
+		if err != nil {
 			return fmt.Errorf("mark charge as refunded: %w", err)
 		}
 		quota.refundSearch(record.Source)

@@ -4,10 +4,10 @@ import (
 	"context"
 	"os"
 	"path/filepath"
-	"strconv"
 	"sync"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -55,7 +55,7 @@ func TestFailedDeductionDoesNotAffectConcurrentOnes(t *testing.T) {
 	var deductions sync.WaitGroup
 	for index := range 50 {
 		deductions.Go(func() {
-			if err := user.deductSearch(strconv.Itoa(index / 2)); err != nil {
+			if err := user.deductSearch(quota.ID{UUID: uuid.UUID{byte(index / 2)}}); err != nil {
 				assert.ErrorIs(t, err, quota.ErrDuplicateRequest)
 			}
 		})
@@ -70,7 +70,7 @@ func TestDisconnectedClientIsNotCharged(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	_, err := user.service.DeductSearch(ctx, quota.Deduction{InstallID: user.id, RequestID: "request"})
+	_, err := user.service.DeductSearch(ctx, quota.Deduction{InstallID: user.id, RequestID: newID()})
 
 	require.ErrorIs(t, err, context.Canceled)
 	assert.Equal(t, balance{free: 5}, user.getBalance())
@@ -136,7 +136,7 @@ func TestSearchIsRefundedOnce(t *testing.T) {
 func TestRefundOfUnchargedOrForeignRequestChangesNothing(t *testing.T) {
 	user := newInstall(t)
 
-	user.refundSearches("uncharged", user.addInstall().deductSearches(1)[0])
+	user.refundSearches(newID(), user.addInstall().deductSearches(1)[0])
 
 	assert.Equal(t, balance{free: 5}, user.getBalance())
 }
@@ -162,4 +162,13 @@ func TestMonthlySearchIsNotRefundedIntoLaterPeriod(t *testing.T) {
 	user.refundSearches(requestIDs[5])
 
 	assert.Equal(t, balance{monthly: 30}, user.getBalance())
+}
+
+func TestNilUUIDIsRefundedLikeAnyOther(t *testing.T) {
+	user := install{newInstall(t).fixture, quota.ID{}}
+	require.NoError(t, user.deductSearch(quota.ID{}))
+
+	user.refundSearches(quota.ID{})
+
+	assert.Equal(t, balance{5, 0, 0}, user.getBalance())
 }

@@ -35,21 +35,31 @@ type fixture struct {
 // install calls the service of a fixture with one install ID.
 type install struct {
 	*fixture
-	id string
+	id quota.ID
 }
 
 type balance struct {
 	free, monthly, pack int
 }
 
-// newInstall returns the first install of a new fixture whose date is 2027-01-31.
+func newID() quota.ID {
+	return quota.ID{UUID: uuid.New()}
+}
+
+// newInstall returns the first install of a new database.
 func newInstall(t *testing.T) install {
 	t.Helper()
-	f := &fixture{t: t, path: filepath.Join(t.TempDir(), "quota.db")}
+	return newFixture(t, filepath.Join(t.TempDir(), "quota.db")).addInstall()
+}
+
+// newFixture returns a fixture whose date is 2027-01-31.
+func newFixture(t *testing.T, path string) *fixture {
+	t.Helper()
+	f := &fixture{t: t, path: path}
 	f.setDate("2027-01-31")
 	f.openService()
 	t.Cleanup(func() { require.NoError(t, f.service.Close()) })
-	return f.addInstall()
+	return f
 }
 
 func (f *fixture) openService() {
@@ -60,7 +70,7 @@ func (f *fixture) openService() {
 }
 
 func (f *fixture) addInstall() install {
-	return install{f, uuid.NewString()}
+	return install{f, newID()}
 }
 
 func (f *fixture) setDate(date string) {
@@ -87,20 +97,20 @@ func (i install) getBalance() balance {
 	return balance{current.FreeLeft, current.MonthlyLeft, current.PackLeft}
 }
 
-func (i install) deductSearch(requestID string) error {
+func (i install) deductSearch(requestID quota.ID) error {
 	_, err := i.service.DeductSearch(i.t.Context(), quota.Deduction{InstallID: i.id, RequestID: requestID})
 	return err
 }
 
-func (i install) deductSearches(count int) (requestIDs []string) {
+func (i install) deductSearches(count int) (requestIDs []quota.ID) {
 	for index := range count {
-		requestIDs = append(requestIDs, uuid.NewString())
+		requestIDs = append(requestIDs, newID())
 		require.NoError(i.t, i.deductSearch(requestIDs[index]))
 	}
 	return requestIDs
 }
 
-func (i install) refundSearches(requestIDs ...string) {
+func (i install) refundSearches(requestIDs ...quota.ID) {
 	for _, requestID := range requestIDs {
 		_, err := i.service.RefundSearch(i.t.Context(), i.id, requestID)
 		require.NoError(i.t, err)

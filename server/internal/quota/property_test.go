@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
@@ -19,8 +18,8 @@ type ledger struct {
 	expectedTotal  int
 	transactionIDs []string
 	// refundableIDs and refundCounts cover the current month, by install ID.
-	refundableIDs map[string][]string
-	refundCounts  map[string]int
+	refundableIDs map[quota.ID][]quota.ID
+	refundCounts  map[quota.ID]int
 }
 
 func (l *ledger) drawInstall(t *rapid.T) install {
@@ -30,7 +29,7 @@ func (l *ledger) drawInstall(t *rapid.T) install {
 func (l *ledger) deductSearches(t *rapid.T) {
 	user := l.drawInstall(t)
 	for range rapid.IntRange(1, 6).Draw(t, "searchCount") {
-		requestID := uuid.NewString()
+		requestID := newID()
 		err := user.deductSearch(requestID)
 		if errors.Is(err, quota.ErrExhausted) {
 			require.Equal(t, balance{}, user.getBalance())
@@ -76,7 +75,7 @@ func (l *ledger) replayTransaction(t *rapid.T) {
 	user := l.drawInstall(t)
 	user.creditPurchases(rapid.SampledFrom(l.transactionIDs).Draw(t, "transactionID"))
 	// An install that lost its subscription cannot take monthly searches back.
-	l.refundableIDs = map[string][]string{user.id: l.refundableIDs[user.id]}
+	l.refundableIDs = map[quota.ID][]quota.ID{user.id: l.refundableIDs[user.id]}
 }
 
 func (l *ledger) advanceMonth(t *rapid.T) {
@@ -116,8 +115,8 @@ func TestNoSequenceCreatesOrLosesSearch(t *testing.T) {
 		model := &ledger{
 			installs:      []install{first, first.addInstall()},
 			expectedTotal: 10,
-			refundableIDs: map[string][]string{},
-			refundCounts:  map[string]int{},
+			refundableIDs: map[quota.ID][]quota.ID{},
+			refundCounts:  map[quota.ID]int{},
 		}
 		propertyT.Repeat(map[string]func(*rapid.T){
 			"search":   model.deductSearches,

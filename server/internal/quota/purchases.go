@@ -11,7 +11,7 @@ import (
 // purchase records that a store transaction was credited, and to which install it belongs now.
 type purchase struct {
 	ID                 string
-	InstallID          string
+	InstallID          ID
 	Kind               Kind
 	StoreTransactionID string
 	CreditedAt         time.Time
@@ -20,7 +20,7 @@ type purchase struct {
 // CreditPurchase credits a store transaction once. If another install owns the transaction, all of
 // that install's purchases and paid searches move to installID.
 func (s *Service) CreditPurchase(
-	ctx context.Context, installID string, kind Kind, storeTransactionID string,
+	ctx context.Context, installID ID, kind Kind, storeTransactionID string,
 ) (Quota, error) {
 	verification, err := s.verifyPurchase(ctx, storeTransactionID)
 	if err != nil {
@@ -43,16 +43,18 @@ func (s *Service) CreditPurchase(
 // claimPurchase makes the install of quota the owner of a transaction.
 func (tx *transaction) claimPurchase(quota *Quota, kind Kind, storeTransactionID string) error {
 	var existing purchase
-	if err := tx.db.Find(&existing, "store_transaction_id = ?", storeTransactionID).Error; err != nil {
-		return fmt.Errorf("load purchase: %w", err)
-	}
-	if existing.InstallID == quota.InstallID {
-		return nil
-	}
-	if existing.InstallID != "" {
+	switch result := tx.db.Find(&existing, "store_transaction_id = ?", storeTransactionID); {
+	case result.Error != nil:
+		return fmt.Errorf("load purchase: %w", result.Error)
+	case result.RowsAffected == 0:
+		return tx.insertPurchase(quota, kind, storeTransactionID)
+	case existing.InstallID != quota.InstallID:
 		return tx.movePurchases(existing.InstallID, quota)
 	}
+	return nil
+}
 
+func (tx *transaction) insertPurchase(quota *Quota, kind Kind, storeTransactionID string) error {
 	if err := tx.db.Create(
 		&purchase{uuid.NewString(), quota.InstallID, kind, storeTransactionID, tx.now},
 	).Error; err != nil {
@@ -64,7 +66,7 @@ func (tx *transaction) claimPurchase(quota *Quota, kind Kind, storeTransactionID
 	return nil
 }
 
-func (tx *transaction) movePurchases(ownerID string, recipient *Quota) error {
+func (tx *transaction) movePurchases(ownerID ID, recipient *Quota) error {
 	owner, err := tx.loadQuota(ownerID)
 	if err != nil {
 		return err

@@ -13,11 +13,11 @@ const (
 // Quota is the balance of one install.
 type Quota struct {
 	Subscription
-	InstallID   string `gorm:"primaryKey"`
+	InstallID   ID
 	FreeLeft    int
 	MonthlyLeft int
 	PackLeft    int
-	UpdatedAt   time.Time `gorm:"autoUpdateTime:false"`
+	UpdatedAt   time.Time
 	// isStored is false for an install that had no row when the Quota was loaded.
 	isStored bool
 }

@@ -17,7 +17,7 @@ const (
 
 // renewalDueError rolls a transaction back until the store has answered.
 type renewalDueError struct {
-	installID           string
+	installID           ID
 	storeTransactionIDs []string
 }
 
@@ -40,7 +40,7 @@ func (tx *transaction) renewSubscription(quota *Quota) error {
 	return tx.saveQuota(quota)
 }
 
-func (tx *transaction) createRenewalDueError(installID string) error {
+func (tx *transaction) createRenewalDueError(installID ID) error {
 	due := renewalDueError{installID: installID}
 	err := tx.db.Model(&purchase{}).
 		Where("install_id = ? AND kind = ?", installID, KindSubscription).

@@ -41,7 +41,7 @@ func (s *Service) Close() error {
 }
 
 // GetQuota returns the balance of an install. It stores nothing for an unknown one.
-func (s *Service) GetQuota(ctx context.Context, installID string) (Quota, error) {
+func (s *Service) GetQuota(ctx context.Context, installID ID) (Quota, error) {
 	return s.runTransaction(ctx, installID, func(*transaction, *Quota) error { return nil })
 }
 
@@ -51,13 +51,13 @@ func (s *Service) GetQuota(ctx context.Context, installID string) (Quota, error)
 // The store is never called while the database is locked. A transaction that finds an ended period
 // rolls back, and runs again once the store has answered.
 func (s *Service) runTransaction(
-	ctx context.Context, installID string, change func(*transaction, *Quota) error,
+	ctx context.Context, installID ID, change func(*transaction, *Quota) error,
 ) (Quota, error) {
-	renewals := map[string]renewal{}
+	renewals := map[ID]renewal{}
 	for {
 		var quota Quota
 		err := s.writer.runTransaction(ctx, func(db *gorm.DB) (err error) {
-			tx := &transaction{db: db, now: s.options.Now().UTC(), renewals: renewals}
+			tx := &transaction{db: db, now: s.options.Now().UTC().Truncate(time.Millisecond), renewals: renewals}
 			if quota, err = tx.loadQuota(installID); err != nil {
 				return err
 			}

@@ -9,7 +9,8 @@ import (
 // The statements of a deduction are written out and run on GORM's connection, because its statement
 // builder takes longer than SQLite does.
 const (
-	quotaColumns    = "free_left, monthly_left, pack_left, sub_active, subscribed_at, period_start, period_end, updated_at"
+	quotaColumns = "free_left, monthly_left, pack_left, " +
+		"sub_active, subscribed_at, period_start, period_end, updated_at_ms"
 	selectQuotaSQL  = "SELECT " + quotaColumns + " FROM quotas WHERE install_id = ?"
 	insertQuotaSQL  = "INSERT INTO quotas (" + quotaColumns + ", install_id) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)"
 	updateQuotaSQL  = "UPDATE quotas SET (" + quotaColumns + ") = (?, ?, ?, ?, ?, ?, ?, ?) WHERE install_id = ?"

@@ -14,18 +14,18 @@ type transaction struct {
 	db  *gorm.DB
 	now time.Time
 	// renewals holds the store's answer for each install whose period has ended.
-	renewals map[string]renewal
+	renewals map[ID]renewal
 }
 
-func (tx *transaction) loadQuota(installID string) (Quota, error) {
-	quota := Quota{InstallID: installID, FreeLeft: freeSearchCount, UpdatedAt: tx.now}
+func (tx *transaction) loadQuota(installID ID) (Quota, error) {
+	quota, updatedAtMs := Quota{InstallID: installID, FreeLeft: freeSearchCount}, tx.now.UnixMilli()
 	err := queryRow(tx.db, selectQuotaSQL, installID).Scan(
 		&quota.FreeLeft, &quota.MonthlyLeft, &quota.PackLeft,
-		&quota.SubActive, &quota.SubscribedAt, &quota.PeriodStart, &quota.PeriodEnd, &quota.UpdatedAt)
+		&quota.SubActive, &quota.SubscribedAt, &quota.PeriodStart, &quota.PeriodEnd, &updatedAtMs)
 	if err != nil && !errors.Is(err, sql.ErrNoRows) {
 		return Quota{}, fmt.Errorf("load quota: %w", err)
 	}
-	quota.isStored = err == nil
+	quota.UpdatedAt, quota.isStored = time.UnixMilli(updatedAtMs).UTC(), err == nil
 	if !quota.isRenewalDue(tx.now) {
 		return quota, nil
 	}
@@ -49,5 +49,5 @@ func (tx *transaction) writeQuotaRow(statement string, quota *Quota) (rowCount i
 	quota.UpdatedAt = tx.now
 	return executeSQL(tx.db, statement,
 		quota.FreeLeft, quota.MonthlyLeft, quota.PackLeft,
-		quota.SubActive, quota.SubscribedAt, quota.PeriodStart, quota.PeriodEnd, quota.UpdatedAt, quota.InstallID)
+		quota.SubActive, quota.SubscribedAt, quota.PeriodStart, quota.PeriodEnd, tx.now.UnixMilli(), quota.InstallID)
 }
