@@ -29,7 +29,10 @@ func init() {
 
 // validateDateTime accepts exactly the values that a handler can bind, which excludes leap seconds.
 func validateDateTime(value string) error {
-	return new(time.Time).UnmarshalText([]byte(value))
+	if new(time.Time).UnmarshalText([]byte(value)) != nil {
+		return errors.New("expected an RFC 3339 time such as 2027-01-13T15:32:00Z")
+	}
+	return nil
 }
 
 // newValidationMiddleware checks each request against the contract.
