@@ -5,11 +5,13 @@ import { writeRecord } from '../storage/records';
 
 async function launchStores() {
   const services = createFakeServices();
-  const { searchStore, quotaStore } = await createStores(services);
+  const { searchStore, quotaStore, startPointStore } = await createStores(services);
   return {
     api: services.api,
     runSearch: searchStore.getState().runSearch,
     refreshQuota: quotaStore.getState().refreshQuota,
+    choosePoint: startPointStore.getState().choosePoint,
+    getFailure: () => searchStore.getState().failure,
     getFreeLeft: () => quotaStore.getState().quota.freeLeft,
   };
 }
@@ -144,12 +146,11 @@ test('a balance that was read during a lost search is not shown', async () => {
 });
 
 test('a new start point clears an outside_region failure', async () => {
-  const services = createFakeServices();
-  services.api.searchPlaces.mockRejectedValue(createHttpError(422, { code: 'outside_region' }));
-  const { searchStore, startPointStore } = await createStores(services);
-  await searchStore.getState().runSearch();
+  const { api, runSearch, choosePoint, getFailure } = await launchStores();
+  api.searchPlaces.mockRejectedValue(createHttpError(422, { code: 'outside_region' }));
+  await runSearch();
 
-  startPointStore.getState().choosePoint({ ...STATION, source: 'typed' });
+  choosePoint({ ...STATION, source: 'typed' });
 
-  expect(searchStore.getState().failure).toBeNull();
+  expect(getFailure()).toBeNull();
 });
